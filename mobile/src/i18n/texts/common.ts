@@ -1,0 +1,250 @@
+import { defineTexts } from '../defineTexts';
+
+export const common = defineTexts({
+  en: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    retry: 'Retry',
+    loading: 'Loading',
+    clearField: 'Clear: {{field}}',
+    screens: {
+      Plan: 'Plan',
+      Favourites: 'Favourites',
+      Scan: 'Scan',
+      Notices: 'Notices',
+      More: 'More',
+      Planner: 'Plan a journey',
+      Results: 'Results',
+      JourneyDetail: 'Journey',
+      StopDetail: 'Stop',
+      LineDetail: 'Line',
+      NoticeDetail: 'Notice',
+      Lines: 'Lines',
+      Feedback: 'Feedback',
+      Help: 'Help',
+      Settings: 'Settings',
+      Privacy: 'Privacy',
+      About: 'About',
+    },
+    language: {
+      tagline: 'Here comes your bus.',
+      choose: 'Choose your language',
+      later: 'You can change it later in Settings.',
+      es: 'Spanish',
+      eu: 'Basque',
+      en: 'English',
+    },
+    line: 'Line {{code}}',
+    failure: {
+      offline: {
+        title: 'Needs a connection.',
+        body: 'Check your mobile data or Wi-Fi.',
+      },
+      timeout: {
+        title: 'This is taking too long.',
+        body: 'The service did not answer in time.',
+      },
+      busy: {
+        title: 'Service busy, try again shortly.',
+        body: 'A lot of people are asking at once.',
+      },
+      same_place: {
+        title: 'Origin and destination must differ.',
+        body: 'Change one of the two.',
+      },
+      date_too_far: {
+        title: 'That date is too far ahead.',
+        body: 'You can plan up to {{days}} days ahead.',
+      },
+      stop_not_found: {
+        title: 'Stop not found.',
+        body: 'Check the code on the stop’s sign.',
+      },
+      line_not_found: {
+        title: 'Line not found.',
+        body: 'It is not in the current timetable.',
+      },
+      place_not_found: {
+        title: 'That place is no longer in the timetable.',
+        body: 'Search for it again, or pick one nearby.',
+      },
+      no_stop_nearby: {
+        title: 'No stop within walking distance.',
+        body: 'Pick a town or a stop of this network instead.',
+      },
+      timetable_not_published: {
+        title: 'The timetable for that day is not published yet.',
+        body: 'Pick an earlier day, or look again nearer the date.',
+      },
+      unexpected: {
+        title: 'Something went wrong.',
+        body: 'Please try again in a moment.',
+      },
+    },
+  },
+  es: {
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    retry: 'Reintentar',
+    loading: 'Cargando',
+    clearField: 'Borrar: {{field}}',
+    screens: {
+      Plan: 'Planificar',
+      Favourites: 'Favoritos',
+      Scan: 'Escanear',
+      Notices: 'Avisos',
+      More: 'Más',
+      Planner: 'Planificar un viaje',
+      Results: 'Resultados',
+      JourneyDetail: 'Viaje',
+      StopDetail: 'Parada',
+      LineDetail: 'Línea',
+      NoticeDetail: 'Aviso',
+      Lines: 'Líneas',
+      Feedback: 'Comentarios',
+      Help: 'Ayuda',
+      Settings: 'Ajustes',
+      Privacy: 'Privacidad',
+      About: 'Acerca de',
+    },
+    language: {
+      tagline: 'Ahí viene tu autobús.',
+      choose: 'Elige tu idioma',
+      later: 'Puedes cambiarlo más tarde en Ajustes.',
+      es: 'Español',
+      eu: 'Euskera',
+      en: 'Inglés',
+    },
+    line: 'Línea {{code}}',
+    failure: {
+      offline: {
+        title: 'Necesita conexión.',
+        body: 'Comprueba los datos móviles o el wifi.',
+      },
+      timeout: {
+        title: 'Está tardando demasiado.',
+        body: 'El servicio no ha respondido a tiempo.',
+      },
+      busy: {
+        title: 'Servicio ocupado, inténtalo de nuevo en breve.',
+        body: 'Hay muchas consultas a la vez.',
+      },
+      same_place: {
+        title: 'El origen y el destino deben ser distintos.',
+        body: 'Cambia uno de los dos.',
+      },
+      date_too_far: {
+        title: 'Esa fecha queda demasiado lejos.',
+        body: 'Puedes planificar con hasta {{days}} días de antelación.',
+      },
+      stop_not_found: {
+        title: 'Parada no encontrada.',
+        body: 'Comprueba el código en el poste de la parada.',
+      },
+      line_not_found: {
+        title: 'Línea no encontrada.',
+        body: 'No figura en el horario actual.',
+      },
+      place_not_found: {
+        title: 'Ese lugar ya no figura en el horario.',
+        body: 'Búscalo de nuevo o elige otro cercano.',
+      },
+      no_stop_nearby: {
+        title: 'No hay ninguna parada a la que llegar a pie.',
+        body: 'Elige un municipio o una parada de esta red.',
+      },
+      timetable_not_published: {
+        title: 'El horario de ese día aún no se ha publicado.',
+        body: 'Elige un día anterior o vuelve a mirar más adelante.',
+      },
+      unexpected: {
+        title: 'Algo ha fallado.',
+        body: 'Inténtalo de nuevo en un momento.',
+      },
+    },
+  },
+  eu: {
+    back: 'Atzera',
+    cancel: 'Utzi',
+    close: 'Itxi',
+    retry: 'Saiatu berriro',
+    loading: 'Kargatzen',
+    clearField: 'Garbitu: {{field}}',
+    screens: {
+      Plan: 'Bidaia',
+      Favourites: 'Gogokoak',
+      Scan: 'Eskaneatu',
+      Notices: 'Oharrak',
+      More: 'Gehiago',
+      Planner: 'Planifikatu bidaia',
+      Results: 'Emaitzak',
+      JourneyDetail: 'Bidaia',
+      StopDetail: 'Geltokia',
+      LineDetail: 'Linea',
+      NoticeDetail: 'Oharra',
+      Lines: 'Lineak',
+      Feedback: 'Iritziak',
+      Help: 'Laguntza',
+      Settings: 'Ezarpenak',
+      Privacy: 'Pribatutasuna',
+      About: 'Honi buruz',
+    },
+    language: {
+      tagline: 'Badator zure autobusa.',
+      choose: 'Aukeratu hizkuntza',
+      later: 'Geroago alda dezakezu Ezarpenetan.',
+      es: 'Gaztelania',
+      eu: 'Euskara',
+      en: 'Ingelesa',
+    },
+    line: '{{code}} linea',
+    failure: {
+      offline: {
+        title: 'Konexioa behar da.',
+        body: 'Egiaztatu datu mugikorrak edo wifia.',
+      },
+      timeout: {
+        title: 'Gehiegi luzatzen ari da.',
+        body: 'Zerbitzuak ez du garaiz erantzun.',
+      },
+      busy: {
+        title: 'Zerbitzua lanpetuta dago, saiatu berriro laster.',
+        body: 'Kontsulta asko daude aldi berean.',
+      },
+      same_place: {
+        title: 'Abiapuntuak eta helmugak desberdinak izan behar dute.',
+        body: 'Aldatu bietako bat.',
+      },
+      date_too_far: {
+        title: 'Data hori urrunegi dago.',
+        body: 'Gehienez {{days}} egun lehenago planifika dezakezu.',
+      },
+      stop_not_found: {
+        title: 'Ez da geltokia aurkitu.',
+        body: 'Egiaztatu geltokiko seinaleko kodea.',
+      },
+      line_not_found: {
+        title: 'Ez da linea aurkitu.',
+        body: 'Ez dago egungo ordutegian.',
+      },
+      place_not_found: {
+        title: 'Leku hori ez dago jada ordutegian.',
+        body: 'Bilatu berriro, edo aukeratu inguruko beste bat.',
+      },
+      no_stop_nearby: {
+        title: 'Ez dago oinez iristeko moduko geltokirik.',
+        body: 'Aukeratu sare honetako udalerri edo geltoki bat.',
+      },
+      timetable_not_published: {
+        title: 'Egun horretako ordutegia ez da oraindik argitaratu.',
+        body: 'Aukeratu lehenagoko egun bat, edo begiratu aurrerago.',
+      },
+      unexpected: {
+        title: 'Zerbaitek huts egin du.',
+        body: 'Saiatu berriro une batean.',
+      },
+    },
+  },
+});
