@@ -1,0 +1,38 @@
+import compression from 'compression';
+import express, { Router, type RequestHandler, type Response } from 'express';
+import { existsSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+const PAGE = 'index.html';
+const SCREEN_PATHS = ['/', '/app{/*screen}'];
+/** Expo puts a hash of the content in the name of each bundle and asset. */
+const CONTENT_HASH = /[.-][\da-f]{32}[.@]/;
+
+const setHeaders = (response: Response, file: string): void => {
+  response.set({
+    'Cache-Control': CONTENT_HASH.test(basename(file))
+      ? 'public, max-age=31536000, immutable'
+      : 'no-cache',
+    'Permissions-Policy': 'camera=(self), geolocation=(self), microphone=()',
+  });
+};
+
+/** Serves the exported web app in `folder`. Without one, the server is the API alone. */
+export const serveWebApp = (folder: string): Router => {
+  const router = Router();
+  if (!existsSync(join(folder, PAGE))) return router;
+
+  // Decided by name, so that an API request never waits for the disk.
+  const ownNames = new Set(['', 'app', ...readdirSync(folder)]);
+  router.use((request, _response, next) => {
+    next(ownNames.has(request.path.split('/')[1]) ? undefined : 'router');
+  });
+
+  const sendPage: RequestHandler = (_request, response) => {
+    setHeaders(response, PAGE);
+    response.sendFile(PAGE, { root: folder });
+  };
+  router.use(compression());
+  for (const path of SCREEN_PATHS) router.get(path, sendPage);
+  return router.use(express.static(folder, { setHeaders, redirect: false }));
+};
