@@ -16,6 +16,7 @@ export type StackParams = {
   Results: undefined;
   JourneyDetail: undefined;
   StopDetail: { stopId: string } | { code: string };
+  StopSearch: undefined;
   LineDetail: { lineId: string };
   NoticeDetail: { noticeId: string };
   Lines: undefined;

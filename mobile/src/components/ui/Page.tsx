@@ -9,13 +9,15 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { makeStyles, space, usePalette } from '@/theme';
+import { makeStyles, space, TOUCH_TARGET, usePalette } from '@/theme';
 
 import { AppText } from './AppText';
 
 interface Props {
   /** For a tab's screen, which has the tab bar below and no header above. */
   title?: string;
+  /** Goes beside the title. */
+  titleAction?: ReactNode;
   /** Stays above what scrolls, from edge to edge. */
   top?: ReactNode;
   /** Stays below what scrolls, and above the keyboard. */
@@ -30,6 +32,7 @@ interface Props {
 
 export const Page = ({
   title,
+  titleAction,
   top,
   footer,
   onRefresh,
@@ -56,14 +59,12 @@ export const Page = ({
   const content = (
     <>
       {isTab && (
-        <AppText
-          role="heading"
-          variant="title"
-          maxScale={1.5}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" variant="title" maxScale={1.5}>
+            {title}
+          </AppText>
+          {titleAction}
+        </View>
       )}
       {children}
     </>
@@ -113,7 +114,14 @@ const useStyles = makeStyles((palette) => ({
   page: { backgroundColor: palette.ground, flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
   still: { flex: 1, paddingBottom: 0 },
-  title: { flexShrink: 0, marginTop: space.sm },
+  title: {
+    alignItems: 'center',
+    columnGap: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+  },
   footer: {
     backgroundColor: palette.card,
     borderTopColor: palette.hairline,

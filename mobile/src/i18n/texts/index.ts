@@ -1,1 +1,3 @@
 export { common } from './common';
+export { journey } from './journey';
+export { plan } from './plan';
