@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+
+import { allOf, onForegroundChange } from '@/services/deviceEvents';
+
+import { useServerClock } from './useServerClock';
+
+/** The server's time in epoch milliseconds, renewed every `tickMs` and on return to the app. */
+export const useServerNow = (tickMs = 1000): number => {
+  const [deviceNow, setDeviceNow] = useState(Date.now);
+
+  useEffect(() => {
+    const tick = (): void => setDeviceNow(Date.now());
+    const timer = setInterval(tick, tickMs);
+    return allOf(onForegroundChange(tick), () => clearInterval(timer));
+  }, [tickMs]);
+
+  return useServerClock().fromDevice(deviceNow);
+};

@@ -1,0 +1,40 @@
+import { defineTexts } from '../defineTexts';
+
+export const time = defineTexts({
+  en: {
+    yesterday: 'Yesterday',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    justNow: 'just now',
+    minutesAgo_one: '{{count}} minute ago',
+    minutesAgo_other: '{{count}} minutes ago',
+    hoursAgo_one: '{{count}} hour ago',
+    hoursAgo_other: '{{count}} hours ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+  },
+  es: {
+    yesterday: 'Ayer',
+    today: 'Hoy',
+    tomorrow: 'Mañana',
+    justNow: 'hace un momento',
+    minutesAgo_one: 'hace {{count}} minuto',
+    minutesAgo_other: 'hace {{count}} minutos',
+    hoursAgo_one: 'hace {{count}} hora',
+    hoursAgo_other: 'hace {{count}} horas',
+    daysAgo_one: 'hace {{count}} día',
+    daysAgo_other: 'hace {{count}} días',
+  },
+  eu: {
+    yesterday: 'Atzo',
+    today: 'Gaur',
+    tomorrow: 'Bihar',
+    justNow: 'oraintxe',
+    minutesAgo_one: 'duela minutu {{count}}',
+    minutesAgo_other: 'duela {{count}} minutu',
+    hoursAgo_one: 'duela ordu {{count}}',
+    hoursAgo_other: 'duela {{count}} ordu',
+    daysAgo_one: 'duela egun {{count}}',
+    daysAgo_other: 'duela {{count}} egun',
+  },
+});
