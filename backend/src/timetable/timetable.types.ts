@@ -1,6 +1,7 @@
 import type { Coordinates, Line, Place } from '@badator/contract';
 
 import type { PointIndex } from '../common/geo.js';
+import type { LoadReport } from './load-report.js';
 import type { Zone } from './zone.js';
 
 /** In place of a position in one of the timetable's lists. */
@@ -9,6 +10,8 @@ export const NONE = -1;
 /** The bits of a call's `access`. */
 export const PICKUP = 1;
 export const DROP_OFF = 2;
+
+export type StopCodeField = 'stop_code' | 'stop_id';
 
 export interface Stop extends Coordinates {
   id: string;
@@ -92,6 +95,15 @@ export interface Timetable {
   tripsById: ReadonlyMap<string, readonly Trip[]>;
   /** By service: 1 when it runs on `day`. */
   servicesOn(day: number): Uint8Array;
+  /** By service: on about how many days of a year it runs. It weighs trips against each other. */
+  serviceDays: readonly number[];
+  /** By stop: calls in a year, by that weight. A station has those of its platforms. */
+  callCounts: Float64Array;
+  /** By line. */
+  patternsOf: readonly (readonly Pattern[])[];
+  stopCodeField: StopCodeField;
+  /** NONE for a code that several stops share. */
+  stopByCode: ReadonlyMap<string, number>;
 }
 
 export interface Town {
@@ -107,6 +119,18 @@ export interface Barriers {
   separate(a: Coordinates, b: Coordinates): boolean;
 }
 
+/** The addresses of one street in one town. It lies at the one nearest their middle. */
+export interface Street extends Coordinates {
+  name: string;
+  /** As the address file spells it, or empty. */
+  city: string;
+  town: Town | undefined;
+  /** By address. */
+  numbers: readonly string[];
+  lats: readonly number[];
+  lons: readonly number[];
+}
+
 /** A timetable with its geography. Immutable: a reload makes a new one. */
 export interface Region {
   timetable: Timetable;
@@ -115,4 +139,8 @@ export interface Region {
   /** By stop: with its town and code, and without `directions`. */
   stopPlaces: readonly Place[];
   barriers: Barriers;
+  /** By the rule that gives stops their towns. */
+  townAt(point: Coordinates): Town | undefined;
+  streets: readonly Street[];
+  report: LoadReport;
 }
