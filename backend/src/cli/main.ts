@@ -1,10 +1,11 @@
 import { Command } from 'commander';
 import { InputError } from '../common/errors.js';
 import { loadEnvFile } from '../config/env-file.js';
+import { feedbackCommand } from './feedback.command.js';
 
-const program = new Command('npm run owner --').description(
-  "The network owner's tools. They take the server's settings.",
-);
+const program = new Command('npm run owner --')
+  .description("The network owner's tools. They take the server's settings.")
+  .addCommand(feedbackCommand());
 
 try {
   loadEnvFile();

@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import {
   inLanguage,
   LANGUAGES,
+  MAX_LABEL_LENGTH,
   SHARED_DATA,
   type PrivacyStatement,
   type Recipient,
@@ -10,6 +11,7 @@ import {
 } from '@badator/contract';
 import { plainToInstance, Transform, Type } from 'class-transformer';
 import {
+  ArrayMaxSize,
   ArrayNotEmpty,
   ArrayUnique,
   IsArray,
@@ -20,6 +22,7 @@ import {
   IsOptional,
   Matches,
   Max,
+  MaxLength,
   Min,
   ValidateNested,
   validateSync,
@@ -30,6 +33,7 @@ import { IsTextThat, listProblems } from '../common/validation.js';
 import { YamlFile } from '../common/yaml-file.js';
 import { listOf } from './setting-rules.js';
 
+export const MAX_RECIPIENTS = 100;
 const MAX_RETENTION_DAYS = 36_500;
 
 const IsText = (): PropertyDecorator =>
@@ -53,6 +57,7 @@ const toPurpose = (value: unknown): unknown => {
 };
 
 export class OwnerRecipient implements Recipient {
+  @MaxLength(MAX_LABEL_LENGTH)
   @IsText()
   name!: string;
 
@@ -103,6 +108,7 @@ export class Owner implements PrivacyStatement {
     message: '$property must each have a name of their own',
   })
   @IsObject({ each: true })
+  @ArrayMaxSize(MAX_RECIPIENTS)
   @IsArray()
   @Transform(({ value }) => value ?? [])
   @Type(() => OwnerRecipient)

@@ -1,23 +1,18 @@
 import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
-import { minutes, ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
+import { APP_FILTER, APP_GUARD, APP_PIPE, Reflector } from '@nestjs/core';
+import { ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
 import { Settings } from '../config/settings.js';
 import { CertificateRenewal } from './certificate-renewal.js';
 import { ConnectionLimits } from './connection-limits.js';
 import { ErrorFilter } from './error.filter.js';
-import { HitCounter } from './hit-counter.js';
+import { rateLimitOptions } from './rate-limit.js';
 import { validateInput } from './request-input.js';
 
 @Module({
   imports: [
     ThrottlerModule.forRootAsync({
-      inject: [Settings],
-      useFactory: (settings: Settings) => ({
-        throttlers: [
-          { ttl: minutes(1), limit: settings.RATE_LIMIT_PER_MINUTE },
-        ],
-        storage: new HitCounter(),
-      }),
+      inject: [Settings, Reflector],
+      useFactory: rateLimitOptions,
     }),
   ],
   providers: [
