@@ -31,7 +31,16 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
+/** The same by day and by night. */
+const brandColours = {
+  brand: '#0B5C5A',
+  onBrand: '#FFFFFF',
+  brandLine: '#72D6CC',
+  brandSpot: '#FFCB6B',
+};
+
 export const lightPalette = {
+  ...brandColours,
   isDark: false,
   ground: '#F1F6F5',
   card: '#FFFFFF',
@@ -57,6 +66,7 @@ export const lightPalette = {
 export type Palette = typeof lightPalette;
 
 export const darkPalette: Palette = {
+  ...brandColours,
   isDark: true,
   ground: '#0B1514',
   card: '#152322',
@@ -80,4 +90,4 @@ export const darkPalette: Palette = {
 
 /** The colours that have a soft tint to stand on. */
 export type TintedTone = 'muted' | 'primary' | 'incident' | 'danger' | 'live';
-export type Tone = TintedTone | 'ink' | 'onPrimary';
+export type Tone = TintedTone | 'ink' | 'onPrimary' | 'onBrand';

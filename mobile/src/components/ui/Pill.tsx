@@ -6,14 +6,18 @@ import { corner, space, usePalette, type TintedTone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface Props {
+export interface PillProps {
   label: string;
   icon?: IconName;
   tone?: TintedTone;
 }
 
 /** A small fact. It is never pressed. */
-export const Pill = ({ label, icon, tone = 'muted' }: Props): ReactElement => {
+export const Pill = ({
+  label,
+  icon,
+  tone = 'muted',
+}: PillProps): ReactElement => {
   const palette = usePalette();
   return (
     <View style={[styles.pill, { backgroundColor: palette[`${tone}Tint`] }]}>

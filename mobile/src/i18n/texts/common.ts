@@ -2,12 +2,13 @@ import { defineTexts } from '../defineTexts';
 
 export const common = defineTexts({
   en: {
+    appName: 'Badator',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
     retry: 'Retry',
     loading: 'Loading',
-    clearField: 'Clear: {{field}}',
+    clear: 'Clear',
     screens: {
       Plan: 'Plan',
       Favourites: 'Favourites',
@@ -85,12 +86,13 @@ export const common = defineTexts({
     },
   },
   es: {
+    appName: 'Badator',
     back: 'Atrás',
     cancel: 'Cancelar',
     close: 'Cerrar',
     retry: 'Reintentar',
     loading: 'Cargando',
-    clearField: 'Borrar: {{field}}',
+    clear: 'Borrar',
     screens: {
       Plan: 'Planificar',
       Favourites: 'Favoritos',
@@ -168,12 +170,13 @@ export const common = defineTexts({
     },
   },
   eu: {
+    appName: 'Badator',
     back: 'Atzera',
     cancel: 'Utzi',
     close: 'Itxi',
     retry: 'Saiatu berriro',
     loading: 'Kargatzen',
-    clearField: 'Garbitu: {{field}}',
+    clear: 'Garbitu',
     screens: {
       Plan: 'Bidaia',
       Favourites: 'Gogokoak',

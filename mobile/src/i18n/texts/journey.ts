@@ -49,6 +49,7 @@ export const journey = defineTexts({
     agedBody: 'Tap a stop for its waiting times now.',
     step: {
       walk: 'Walk about {{count}} min',
+      shortWalk: 'Walk under 1 min',
       metres: '{{count}} m',
       wait: 'Wait {{count}} min',
       waitOnBoard: 'Wait on board {{count}} min',
@@ -121,6 +122,7 @@ export const journey = defineTexts({
     agedBody: 'Toca una parada para ver sus tiempos de espera actuales.',
     step: {
       walk: 'Camina {{count}} min aprox.',
+      shortWalk: 'Camina menos de 1 min',
       metres: '{{count}} m',
       wait: 'Espera {{count}} min',
       waitOnBoard: 'Espera a bordo {{count}} min',
@@ -194,6 +196,7 @@ export const journey = defineTexts({
     agedBody: 'Sakatu geltoki bat oraingo itxaron-denborak ikusteko.',
     step: {
       walk: '{{count}} min inguru oinez',
+      shortWalk: '1 min baino gutxiago oinez',
       metres: '{{count}} m',
       wait: 'Itxaron {{count}} min',
       waitOnBoard: 'Itxaron {{count}} min autobusean',

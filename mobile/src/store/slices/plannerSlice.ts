@@ -6,10 +6,11 @@ import type {
 } from '@badator/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type End = 'from' | 'to';
+export const ENDS = ['from', 'to'] as const;
+export type End = (typeof ENDS)[number];
 
 /** A field holds a place, or else the text typed so far. */
-export interface EndDraft {
+interface EndDraft {
   text: string;
   place: Place | null;
 }
@@ -26,10 +27,15 @@ export interface OpenedJourney extends Record<End, Place> {
   foundAt: number;
 }
 
+/** Where "My location" last found the rider, and when, on the server's clock. */
+interface Fix {
+  place: Place;
+  at: number;
+}
+
 interface PlannerState extends Record<End, EndDraft> {
   timing: Timing;
-  /** When "My location" took its fix, on the server's clock. */
-  locatedAt: number;
+  fix: Fix | null;
   query: JourneyQuery | null;
   opened: OpenedJourney | null;
 }
@@ -40,7 +46,7 @@ const initialState: PlannerState = {
   from: { text: '', place: null },
   to: { text: '', place: null },
   timing: LEAVE_NOW,
-  locatedAt: 0,
+  fix: null,
   query: null,
   opened: null,
 };
@@ -62,8 +68,8 @@ export const plannerSlice = createSlice({
     endsSwapped(state) {
       [state.from, state.to] = [state.to, state.from];
     },
-    riderLocated(state, { payload }: PayloadAction<number>) {
-      state.locatedAt = payload;
+    riderLocated(state, { payload }: PayloadAction<Fix>) {
+      state.fix = payload;
     },
     timingChanged(state, { payload }: PayloadAction<Timing>) {
       state.timing = payload.mode === 'now' ? LEAVE_NOW : payload;

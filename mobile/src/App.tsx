@@ -1,0 +1,27 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Shell } from '@/components/shell/Shell';
+import { AppNavigator } from '@/navigators/AppNavigator';
+import type { Services } from '@/services/services';
+import { DataProvider } from '@/store/DataProvider';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface Props {
+  services: Services;
+}
+
+export const App = ({ services }: Props): ReactElement => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <DataProvider services={services}>
+        <Shell>
+          <AppNavigator />
+        </Shell>
+      </DataProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

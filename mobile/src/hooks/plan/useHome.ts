@@ -1,0 +1,35 @@
+import type { Place } from '@badator/contract';
+import { useNavigation } from '@react-navigation/native';
+
+import { useNetwork } from '@/hooks/queries/useNetwork';
+import {
+  LEAVE_NOW,
+  type End,
+  type OpenedJourney,
+} from '@/store/slices/plannerSlice';
+
+import { useJourneySearch } from './useJourneySearch';
+import { useOpenedJourney } from './useOpenedJourney';
+
+interface Home {
+  networkName: string | undefined;
+  /** The journey last opened, until it ends. */
+  current: OpenedJourney | null;
+  plan: () => void;
+  openCurrent: () => void;
+  repeat: (ends: Record<End, Place>) => void;
+}
+
+export const useHome = (): Home => {
+  const navigation = useNavigation();
+  const { search } = useJourneySearch();
+  const opened = useOpenedJourney();
+
+  return {
+    networkName: useNetwork().data?.name,
+    current: opened?.hasEnded ? null : opened,
+    plan: () => navigation.navigate('Planner'),
+    openCurrent: () => navigation.navigate('JourneyDetail'),
+    repeat: (ends) => void search(ends, LEAVE_NOW),
+  };
+};

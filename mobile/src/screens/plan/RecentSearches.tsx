@@ -1,0 +1,45 @@
+import type { Place } from '@badator/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlaceWords } from '@/components/places/usePlaceWords';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useStoreSelector } from '@/store/hooks';
+import type { End } from '@/store/slices/plannerSlice';
+
+interface Props {
+  limit?: number;
+  onPick: (ends: Record<End, Place>) => void;
+}
+
+export const RecentSearches = ({
+  limit,
+  onPick,
+}: Props): ReactElement | null => {
+  const { t } = useTranslation('plan');
+  const recents = useStoreSelector((state) => state.recents);
+  const { fullName, between } = usePlaceWords();
+  if (recents.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle>{t('recents')}</SectionTitle>
+      <Card rows>
+        {recents.slice(0, limit).map(({ id, origin, destination }) => (
+          <ListRow
+            key={id}
+            testID="recent-search"
+            icon="time-outline"
+            tone="muted"
+            title={fullName(destination)}
+            subtitle={t('startingAt', { from: fullName(origin) })}
+            label={between(origin, destination)}
+            onPress={() => onPick({ from: origin, to: destination })}
+          />
+        ))}
+      </Card>
+    </>
+  );
+};

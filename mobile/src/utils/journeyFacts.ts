@@ -1,0 +1,22 @@
+import { MINUTE_MS, type Journey, type Section } from '@badator/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+export const busesOf = ({ sections }: Journey): Section[] =>
+  sections.filter(({ type }) => type === 'bus');
+
+export const hasBus = (journey: Journey): boolean =>
+  busesOf(journey).length > 0;
+
+/** Durations are shown rounded up. */
+export const wholeMinutes = (seconds: number): number =>
+  Math.ceil(seconds / 60);
+
+export const minutesOf = ({ departure, arrival }: Section): number =>
+  differenceInMinutes(arrival, departure, { roundingMethod: 'ceil' });
+
+export const longestWait = ({ sections }: Journey): number =>
+  Math.max(0, ...sections.filter(({ type }) => type === 'wait').map(minutesOf));
+
+/** Zero during the minute of departure, and below zero after it. */
+export const minutesToLeave = ({ departure }: Journey, now: number): number =>
+  Math.ceil((Date.parse(departure) - now) / MINUTE_MS);
