@@ -20,3 +20,7 @@ export const longestWait = ({ sections }: Journey): number =>
 /** Zero during the minute of departure, and below zero after it. */
 export const minutesToLeave = ({ departure }: Journey, now: number): number =>
   Math.ceil((Date.parse(departure) - now) / MINUTE_MS);
+
+/** An arrival is cut down to its minute, so the journey lasts through that minute. */
+export const hasEnded = ({ arrival }: Journey, now: number): boolean =>
+  now >= Date.parse(arrival) + MINUTE_MS;

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   type PressableProps,
+  type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -22,6 +24,17 @@ export interface TappableProps extends Omit<
   children: ReactNode;
 }
 
+/** In a browser, the space bar presses only a button unless it is told otherwise. */
+const spaceBarFor = (role: Role, press: () => void): object | false =>
+  Platform.OS === 'web' &&
+  role !== 'button' && {
+    onKeyDown: (event: KeyboardEvent) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+  };
+
 /** The base of all that is pressed: a role, a thumb's room and a ripple. */
 export const Tappable = ({
   label,
@@ -35,6 +48,7 @@ export const Tappable = ({
     role={role}
     aria-label={label}
     style={[styles.target, style]}
+    {...(!rest.disabled && spaceBarFor(role, rest.onPress))}
     {...rest}
   >
     <>{children}</>

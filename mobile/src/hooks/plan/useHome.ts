@@ -1,12 +1,14 @@
-import type { Place } from '@badator/contract';
+import { MINUTE_MS, type Place } from '@badator/contract';
 import { useNavigation } from '@react-navigation/native';
 
+import { useServerNow } from '@/hooks/common/useServerNow';
 import { useNetwork } from '@/hooks/queries/useNetwork';
 import {
   LEAVE_NOW,
   type End,
   type OpenedJourney,
 } from '@/store/slices/plannerSlice';
+import { hasEnded } from '@/utils/journeyFacts';
 
 import { useJourneySearch } from './useJourneySearch';
 import { useOpenedJourney } from './useOpenedJourney';
@@ -24,10 +26,11 @@ export const useHome = (): Home => {
   const navigation = useNavigation();
   const { search } = useJourneySearch();
   const opened = useOpenedJourney();
+  const now = useServerNow(MINUTE_MS);
 
   return {
     networkName: useNetwork().data?.name,
-    current: opened?.hasEnded ? null : opened,
+    current: opened && !hasEnded(opened.journey, now) ? opened : null,
     plan: () => navigation.navigate('Planner'),
     openCurrent: () => navigation.navigate('JourneyDetail'),
     repeat: (ends) => void search(ends, LEAVE_NOW),

@@ -3,10 +3,8 @@ import { useStoreSelector } from '@/store/hooks';
 import type { OpenedJourney } from '@/store/slices/plannerSlice';
 
 /** The journey last opened: whole while the app has stayed open, else as it was saved. */
-export const useOpenedJourney = ():
-  (OpenedJourney & { hasEnded: boolean }) | null => {
+export const useOpenedJourney = (): OpenedJourney | null => {
   const inMemory = useStoreSelector((state) => state.planner.opened);
   const saved = useLastJourney();
-  const opened = inMemory ?? (saved && { ...saved, foundAt: 0 });
-  return opened && { ...opened, hasEnded: !saved };
+  return inMemory ?? (saved && { ...saved, foundAt: 0 });
 };

@@ -6,6 +6,8 @@ import type {
 } from '@badator/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { recentsCleared } from './recentsSlice';
+
 export const ENDS = ['from', 'to'] as const;
 export type End = (typeof ENDS)[number];
 
@@ -81,6 +83,9 @@ export const plannerSlice = createSlice({
       state.opened = payload;
     },
   },
+  // The form would give away the search that the rider has just cleared.
+  extraReducers: (builder) =>
+    builder.addCase(recentsCleared, () => initialState),
 });
 
 export const {

@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { JourneyDetailScreen } from '@/screens/journey/JourneyDetailScreen';
+import { ResultsScreen } from '@/screens/journey/ResultsScreen';
+import { PlannerScreen } from '@/screens/plan/PlannerScreen';
+import { typeScale, usePalette, useTextScale } from '@/theme';
+import type { StackParams } from '@/types/navigation';
+
+import { Tabs } from './Tabs';
+
+/** A header has one line, of a fixed height. */
+const MAX_TITLE_SCALE = 1.3;
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export const RootStack = (): ReactElement => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const scale = Math.min(useTextScale().total, MAX_TITLE_SCALE);
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ route, navigation }) => ({
+        headerShown: route.name !== 'Tabs',
+        title: t(route.name === 'Tabs' ? 'appName' : `screens.${route.name}`),
+        headerTitleStyle: {
+          color: palette.ink,
+          fontFamily: typeScale.heading.fontFamily,
+          fontSize: typeScale.heading.fontSize * scale,
+        },
+        headerTintColor: palette.primary,
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+        // The navigator's own arrow in a browser is small, and named in English.
+        ...(Platform.OS === 'web' && {
+          headerLeft: () => (
+            <IconButton
+              icon="arrow-back"
+              label={t('back')}
+              onPress={() => navigation.goBack()}
+            />
+          ),
+        }),
+      })}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Planner" component={PlannerScreen} />
+      <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="JourneyDetail" component={JourneyDetailScreen} />
+    </Stack.Navigator>
+  );
+};
