@@ -1,7 +1,9 @@
 import { isSamePlace, type Place } from '@badator/contract';
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 
 import { useStoreDispatch } from '@/store/hooks';
+import type { RootState } from '@/store/rootReducer';
 import {
   endPicked,
   ENDS,
@@ -40,6 +42,7 @@ export interface Planner {
 }
 
 export const usePlanner = (): Planner => {
+  const store = useStore<RootState>();
   const dispatch = useStoreDispatch();
   const { location, search } = useJourneySearch();
   const timing = useTiming();
@@ -53,6 +56,15 @@ export const usePlanner = (): Planner => {
   const pick = (end: End, place: Place): void => {
     dispatch(endPicked({ end, place }));
     moveOnFrom(end);
+  };
+
+  const pickMyLocation = async (): Promise<void> => {
+    const before = store.getState().planner.from;
+    const place = await location.locate();
+    // A fix can take long enough for the rider to give up and type.
+    if (store.getState().planner.from !== before) return;
+    if (place) pick('from', place);
+    else setActive('from');
   };
 
   const repeat: Planner['repeat'] = (places) => {
@@ -84,11 +96,7 @@ export const usePlanner = (): Planner => {
     confirm: (end) => {
       if (ends[end].place) moveOnFrom(end);
     },
-    pickMyLocation: async () => {
-      const place = await location.locate();
-      if (place) pick('from', place);
-      else setActive('from');
-    },
+    pickMyLocation,
     swap: () => {
       dispatch(endsSwapped());
       setActive(active && !ends[active].place ? OTHER[active] : null);
