@@ -22,9 +22,6 @@ import { createStore, type AppStore } from './store';
 /** What goes wrong out of the rider's sight, and must be brought to it. */
 export type Trouble = 'saveFailed' | 'feedbackUndelivered';
 
-/** `unsaved`: the message reached neither the server nor the device's storage. */
-export type FeedbackOutcome = 'sent' | 'queued' | 'unsaved';
-
 export interface DataLayer {
   store: AppStore;
   queryClient: QueryClient;
@@ -32,7 +29,8 @@ export interface DataLayer {
   restore: () => Promise<void>;
   /** Starts saving, sending and watching the connection. */
   start: (onTrouble: (trouble: Trouble) => void) => Unsubscribe;
-  submitFeedback: (feedback: FeedbackSubmission) => Promise<FeedbackOutcome>;
+  /** Resolves to true once the message is on the device or the server. */
+  submitFeedback: (feedback: FeedbackSubmission) => Promise<boolean>;
   /**
    * Wipes the device, or rejects. The server has erased its part only when
    * `state.erasures` is empty.
@@ -40,6 +38,8 @@ export interface DataLayer {
   eraseMyData: () => Promise<void>;
 }
 
+/** The rider did not set the clock, and the feedback form reports its own failure. */
+const UNREPORTED = ['clock', 'feedbackQueue'];
 const OUTLIVES_ERASURE = ['settings', 'erasures', 'clock', ...COMMON_ANSWERS];
 
 export const createDataLayer = (backend: BackendClient): DataLayer => {
@@ -86,7 +86,7 @@ export const createDataLayer = (backend: BackendClient): DataLayer => {
     start: (onTrouble) =>
       allOf(
         persistence.start((name) => {
-          if (name !== 'clock') onTrouble('saveFailed');
+          if (!UNREPORTED.includes(name)) onTrouble('saveFailed');
         }),
         cache.start(),
         watchConnection(store, backend, queryClient),
@@ -94,14 +94,14 @@ export const createDataLayer = (backend: BackendClient): DataLayer => {
       ),
     submitFeedback: async (feedback) => {
       store.dispatch(feedbackQueued(feedback));
-      const isSaved = await persistence.save('feedbackQueue');
-      await outbox.flush();
+      if (await persistence.save('feedbackQueue')) return true;
 
+      // The device cannot keep the message, so it goes now or back to the form.
+      await outbox.flush();
       const { feedbackQueue } = store.getState();
-      if (!feedbackQueue.some(({ id }) => id === feedback.id)) return 'sent';
-      if (isSaved) return 'queued';
+      if (!feedbackQueue.some(({ id }) => id === feedback.id)) return true;
       store.dispatch(feedbackDeleted(feedback.id));
-      return 'unsaved';
+      return false;
     },
     eraseMyData: async () => {
       await wipeDevice();

@@ -6,6 +6,7 @@ import { clockSlice } from './slices/clockSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { erasuresSlice } from './slices/erasuresSlice';
 import { favouritesSlice } from './slices/favouritesSlice';
+import { feedbackDraftSlice } from './slices/feedbackDraftSlice';
 import { feedbackQueueSlice } from './slices/feedbackQueueSlice';
 import { lastJourneySlice } from './slices/lastJourneySlice';
 import { plannerSlice } from './slices/plannerSlice';
@@ -22,6 +23,7 @@ const slices = combineSlices(
   clockSlice,
   connectionSlice,
   plannerSlice,
+  feedbackDraftSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;
