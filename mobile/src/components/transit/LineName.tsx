@@ -1,0 +1,34 @@
+import type { Line } from '@badator/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IncidentMark } from '@/components/notices/IncidentMark';
+import { AppText } from '@/components/ui/AppText';
+import { space, useTextScale } from '@/theme';
+
+import { LineBadge } from './LineBadge';
+
+interface Props {
+  line: Omit<Line, 'textColour'> & Partial<Line>;
+}
+
+/** A line's badge, name and incident mark. It fills the row that it stands in. */
+export const LineName = ({ line }: Props): ReactElement => {
+  const { isHuge } = useTextScale();
+  return (
+    <View style={[styles.line, isHuge ? styles.stacked : styles.across]}>
+      <LineBadge {...line} />
+      <View style={styles.words}>
+        <AppText variant="strong">{line.name}</AppText>
+        <IncidentMark lineId={line.id} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { columnGap: space.md, flex: 1, rowGap: space.xs },
+  across: { alignItems: 'center', flexDirection: 'row' },
+  stacked: { alignItems: 'flex-start' },
+  words: { flexShrink: 1, gap: space.xs, maxWidth: '100%' },
+});
