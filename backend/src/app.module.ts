@@ -3,7 +3,10 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
+import { LinesModule } from './lines/lines.module.js';
+import { NetworkModule } from './network/network.module.js';
 import { PrivacyModule } from './privacy/privacy.module.js';
+import { TimetableModule } from './timetable/timetable.module.js';
 import { WebModule } from './web/web.module.js';
 
 @Module({
@@ -11,6 +14,9 @@ import { WebModule } from './web/web.module.js';
     ScheduleModule.forRoot(),
     HttpModule,
     HealthModule,
+    TimetableModule,
+    NetworkModule,
+    LinesModule,
     FeedbackModule,
     PrivacyModule,
     WebModule,

@@ -1,21 +1,27 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { HealthRegistry } from '../../backend/src/health/health-registry.js';
-import { startApi, type Api } from '../support/api-server.js';
+import { ownApi, ownDatabase } from './helpers.js';
 
 describe('GET /health', () => {
-  let api: Api;
-  beforeAll(async () => {
-    api = await startApi({});
-  });
-  afterAll(() => api.close());
-
   it('turns degraded with any one part, and still answers 200', async () => {
-    api.app.get(HealthRegistry).add('spare', () => ({ ok: false, why: 'x' }));
-    const { body } = await api.agent.get('/health').expect(200);
-    expect(body).toMatchObject({
-      status: 'degraded',
+    const { url } = await ownDatabase();
+    const api = await ownApi({
+      env: { DATABASE_URL: url },
+      now: '2027-03-01T12:00Z',
+    });
+    const well = await api.agent.get('/health').expect(200);
+    expect(well.body).toMatchObject({
+      status: 'ok',
       certificate: { ok: true },
-      spare: { ok: false, why: 'x' },
+      database: { ok: true },
+      timetable: { ok: true },
+    });
+
+    api.app.get(HealthRegistry).add('spare', () => ({ ok: false, age: 7 }));
+    const unwell = await api.agent.get('/health').expect(200);
+    expect(unwell.body).toMatchObject({
+      status: 'degraded',
+      spare: { ok: false, age: 7 },
     });
   });
 });

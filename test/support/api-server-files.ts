@@ -1,9 +1,13 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { Agent } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import supertest from 'supertest';
 import { stringify } from 'yaml';
+import type { Environment } from '../../backend/src/config/settings.js';
 import { writeCertificates } from '../../dev/certificate.js';
 import { databaseUrl } from './database.js';
+import { FeedBuilder } from './feed-builder.js';
 
 export const TEST_OWNER = {
   network: 'Test Buses',
@@ -13,8 +17,20 @@ export const TEST_OWNER = {
   retentionDays: 365,
 };
 
-/** A temporary folder with a certificate and an owner file, and the settings that use them. */
-export const writeServerFiles = async (owner: object = {}) => {
+export interface ServerInputs {
+  feed?: FeedBuilder;
+  /** Fields of the owner file. */
+  owner?: object;
+  /** Wins over the defaults. An empty value unsets one. */
+  env?: Environment;
+}
+
+/** A temporary folder with a feed, a certificate and an owner file, and the settings that use them. */
+export const writeServerFiles = async ({
+  feed = new FeedBuilder().trip('A 08:00, B 08:10'),
+  owner,
+  env,
+}: ServerInputs = {}) => {
   const folder = await mkdtemp(join(tmpdir(), 'badator-server-'));
   const { ca, caFile, certFile, keyFile } = await writeCertificates(folder);
   const ownerFile = join(folder, 'owner.yaml');
@@ -32,6 +48,15 @@ export const writeServerFiles = async (owner: object = {}) => {
       PUBLIC_URL: 'https://bus.example.org',
       DATABASE_URL: databaseUrl('badator_test_never_created'),
       RATE_LIMIT_PER_MINUTE: '1000000',
+      ...(await feed.write(join(folder, 'feed'))).env,
+      ...env,
+    },
+    agentFor: (url: string) => {
+      const connections = new Agent({ ca, keepAlive: true });
+      const agent = supertest.agent(url);
+      return url.startsWith('https')
+        ? agent.use((request) => request.agent(connections))
+        : agent;
     },
     remove: () => rm(folder, { recursive: true, force: true }),
   };

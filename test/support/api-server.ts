@@ -1,15 +1,10 @@
 import type { Type } from '@nestjs/common';
-import { Agent } from 'node:https';
 import { join } from 'node:path';
 import { format } from 'node:util';
-import supertest from 'supertest';
 import { Clock } from '../../backend/src/common/clock.js';
-import {
-  readSettings,
-  type Environment,
-} from '../../backend/src/config/settings.js';
+import { readSettings } from '../../backend/src/config/settings.js';
 import { startServer } from '../../backend/src/start-server.js';
-import { writeServerFiles } from './api-server-files.js';
+import { writeServerFiles, type ServerInputs } from './api-server-files.js';
 
 type Moment = string | number | Date;
 
@@ -26,50 +21,39 @@ class SettableClock extends Clock {
   }
 }
 
-export interface ApiOptions {
-  feed?: { write(): Promise<{ env: Environment }> | { env: Environment } };
-  /** Wins over the defaults. An empty value unsets one. */
-  env?: Environment;
+export interface ApiOptions extends ServerInputs {
   /** ISO 8601 or epoch milliseconds. */
   now?: Moment;
   imports?: Type[];
-  /** Fields of the owner file. */
-  owner?: object;
   webAppFolder?: string;
 }
 
 /** The real app over real HTTPS. It has no database unless `env` names one. */
 export const startApi = async (options: ApiOptions) => {
-  const files = await writeServerFiles(options.owner);
-  const feed = await options.feed?.write();
+  const files = await writeServerFiles(options);
   const clock = new SettableClock();
   if (options.now !== undefined) clock.set(options.now);
   const logs: string[] = [];
   const keep = (...parts: unknown[]) => logs.push(format(...parts));
 
   const app = await startServer({
-    settings: readSettings({ ...files.env, ...feed?.env, ...options.env }),
+    settings: readSettings(files.env),
     clock,
     logger: { log: keep, warn: keep, error: keep },
     webAppFolder: options.webAppFolder ?? join(files.folder, 'no-web-app'),
     imports: options.imports,
   });
   const url = await app.getUrl();
-  const connections = new Agent({ ca: files.ca, keepAlive: true });
-  const agent = supertest.agent(url);
-  if (url.startsWith('https'))
-    agent.use((request) => request.agent(connections));
-
   return {
-    agent,
+    agent: files.agentFor(url),
     url,
     ca: files.ca,
     folder: files.folder,
+    env: files.env,
     clock,
     app,
     logs,
     close: async () => {
-      connections.destroy();
       await app.close();
       await files.remove();
     },

@@ -1,17 +1,21 @@
 import { isUtf8 } from 'node:buffer';
 import { InputError } from './errors.js';
 
-const firstBadLine = (bytes: Uint8Array): number =>
+const goodLines = (bytes: Uint8Array): number =>
   Buffer.from(bytes)
     .toString('latin1')
     .split(/\r\n?|\n/)
-    .findIndex((line) => !isUtf8(Buffer.from(line, 'latin1'))) + 1;
+    .findIndex((line) => !isUtf8(Buffer.from(line, 'latin1')));
 
-/** The text of the file called `name`, without its byte order mark. */
-export const decodeText = (bytes: Uint8Array, name: string): string => {
+/** The text of the file called `name`, from `firstLine` on, without its byte order mark. */
+export const decodeText = (
+  bytes: Uint8Array,
+  name: string,
+  firstLine = 1,
+): string => {
   if (!isUtf8(bytes)) {
     throw new InputError(
-      `${name} line ${firstBadLine(bytes)}: not UTF-8 text. Save the file as UTF-8.`,
+      `${name} line ${firstLine + goodLines(bytes)}: not UTF-8 text. Save the file as UTF-8.`,
     );
   }
   return new TextDecoder().decode(bytes);

@@ -6,20 +6,25 @@ import type {
 import { Injectable, Logger } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
 import { DatabaseFailure } from '../database/database.js';
+import { TimetableService } from '../timetable/timetable.service.js';
 import { FeedbackStore } from './feedback.store.js';
 
 @Injectable()
 export class FeedbackService {
   private readonly logger = new Logger('Feedback');
 
-  constructor(private readonly store: FeedbackStore) {}
+  constructor(
+    private readonly store: FeedbackStore,
+    private readonly timetables: TimetableService,
+  ) {}
 
   /** A repeat gets the first receipt again, so the route reveals nothing that is stored. */
   async submit(feedback: FeedbackSubmission): Promise<FeedbackReceipt> {
     const createdAt = await this.orUnavailable(this.store.add(feedback));
+    const { zone } = this.timetables.region.timetable;
     return {
       id: feedback.id,
-      createdAt: createdAt.toISOString(),
+      createdAt: zone.format(Math.floor(createdAt.getTime() / 1000)),
       status: 'new',
     };
   }
