@@ -2,6 +2,7 @@ import type { Place } from '@badator/contract';
 
 import type { DataFile } from '../common/csv.js';
 import { readBarriers } from './geography/barriers.js';
+import { boxOf } from './geography/box.js';
 import { readStreets } from './geography/read-streets.js';
 import { readTownShapes } from './geography/read-town-shapes.js';
 import { settleTowns } from './geography/towns.js';
@@ -48,7 +49,12 @@ export const buildRegion = async (
     townAt: towns.at,
     stopPlaces: placesOf(timetable.stops, towns.byId.values()),
     barriers: await readBarriers(files.barriers, report),
-    streets: await readStreets(files.addresses, towns, report),
+    streets: await readStreets(
+      files.addresses,
+      boxOf(timetable.stops),
+      towns,
+      report,
+    ),
     report,
   };
 };

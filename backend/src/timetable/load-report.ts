@@ -1,3 +1,4 @@
+import { InputError } from '../common/errors.js';
 import { entryOf } from './collections.js';
 
 const MAX_EXAMPLES = 5;
@@ -16,6 +17,11 @@ interface Problem {
   examples: string[];
 }
 
+const describeProblem = ({ file, cause, count, examples }: Problem): string => {
+  const more = count > examples.length ? ['…'] : [];
+  return `${file}: ${count} × ${cause} (${[...examples, ...more].join(', ')})`;
+};
+
 /** What a load had to leave out, and why. */
 export class LoadReport {
   /** Trips that one file has and another lacks: the mark of a partial copy. */
@@ -24,7 +30,7 @@ export class LoadReport {
   readonly endsCleanly = new Map<string, boolean>();
   private readonly byCause = new Map<string, Problem>();
 
-  get problems(): Problem[] {
+  private get problems(): Problem[] {
     return [...this.byCause.values()];
   }
 
@@ -34,10 +40,18 @@ export class LoadReport {
 
   /** A line of text for each cause. */
   describe(): string[] {
-    return this.problems.map(({ file, cause, count, examples }) => {
-      const more = count > examples.length ? ['…'] : [];
-      return `${file}: ${count} × ${cause} (${[...examples, ...more].join(', ')})`;
-    });
+    return this.problems.map(describeProblem);
+  }
+
+  /** A file of which everything was skipped is a broken file, not an empty one. */
+  refuseIfNothingKept(file: string, kept: number): void {
+    const problems = this.problems.filter((problem) => problem.file === file);
+    if (kept > 0 || problems.length === 0) return;
+    const lines = [
+      `Nothing in ${file} can be used`,
+      ...problems.map(describeProblem),
+    ];
+    throw new InputError(lines.join('\n  '));
   }
 
   add({ file, line }: FilePosition, cause: string, value = ''): void {

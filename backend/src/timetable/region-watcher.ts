@@ -1,5 +1,9 @@
+import { stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { Source, isRemote } from '../common/source.js';
 import type { DataSettings } from '../config/settings.js';
+import { feedFilesIn } from './gtfs/feed-files.js';
 import { DATA_LIMITS, loadChangedRegion, loadRegion } from './load-region.js';
 import type { Region } from './timetable.types.js';
 
@@ -7,34 +11,45 @@ import type { Region } from './timetable.types.js';
 const QUIET_POLLS = 2;
 const POLLS_PER_DOWNLOAD = 60;
 
+/** Of a folder, only the GTFS files: live data or notices may be kept beside them. */
+const localFiles = async (settings: DataSettings): Promise<string[]> => {
+  const { GTFS_SOURCE, TOWNS_FILE, ADDRESSES_FILE, BARRIERS_FILE } = settings;
+  const feed = isRemote(GTFS_SOURCE)
+    ? []
+    : await feedFilesIn(GTFS_SOURCE).then(
+        (names) => names.map((name) => join(GTFS_SOURCE, name)),
+        () => [GTFS_SOURCE],
+      );
+  return [...feed, TOWNS_FILE, ADDRESSES_FILE, BARRIERS_FILE].filter(
+    (path) => path !== undefined,
+  );
+};
+
+const stampOf = (path: string): Promise<string> =>
+  stat(path).then(
+    ({ ino, size, ctimeMs }) => `${path} ${ino} ${size} ${ctimeMs}`,
+    () => `${path} missing`,
+  );
+
 /** Loads the data files, and loads them again when they have changed and come to rest. */
 export class RegionWatcher {
   /** How many polls ago a local file last changed. */
   quietPolls = 0;
-  private readonly localFiles: Source[];
   private feed: Source;
+  private stamps = '';
   private isStale = false;
 
   constructor(private settings: DataSettings) {
-    const { GTFS_SOURCE, TOWNS_FILE, ADDRESSES_FILE, BARRIERS_FILE } = settings;
-    this.feed = new Source(GTFS_SOURCE, DATA_LIMITS);
-    this.localFiles = [
-      GTFS_SOURCE,
-      TOWNS_FILE,
-      ADDRESSES_FILE,
-      BARRIERS_FILE,
-    ].flatMap((path) =>
-      path && !isRemote(path) ? new Source(path, DATA_LIMITS) : [],
-    );
+    this.feed = new Source(settings.GTFS_SOURCE, DATA_LIMITS);
   }
 
   async first(): Promise<Region> {
     await this.wereTouched();
+    this.isStale = false;
     const region = await loadRegion(this.settings, this.feed);
     // Stickers carry the codes, so a reload keeps to the same column.
     const STOP_CODE_FIELD = region.timetable.stopCodeField;
     this.settings = { ...this.settings, STOP_CODE_FIELD };
-    this.isStale = false;
     return region;
   }
 
@@ -47,6 +62,7 @@ export class RegionWatcher {
       isRemote(GTFS_SOURCE) && this.quietPolls % POLLS_PER_DOWNLOAD === 0;
     if (!this.isStale && !downloadIsDue) return null;
 
+    // A new Source reads the feed even when only a file beside it has changed.
     if (this.isStale) this.feed = new Source(GTFS_SOURCE, DATA_LIMITS);
     this.isStale = false;
     const region = await loadChangedRegion(this.feed, this.settings);
@@ -58,13 +74,12 @@ export class RegionWatcher {
   }
 
   private async wereTouched(): Promise<boolean> {
-    let touched = false;
-    for (const file of this.localFiles) {
-      await file.withPath(async () => {
-        touched = this.isStale = true;
-        this.quietPolls = 0;
-      });
-    }
-    return touched;
+    const paths = await localFiles(this.settings);
+    const stamps = (await Promise.all(paths.map(stampOf))).join();
+    if (stamps === this.stamps) return false;
+    this.stamps = stamps;
+    this.isStale = true;
+    this.quietPolls = 0;
+    return true;
   }
 }

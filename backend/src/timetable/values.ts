@@ -7,7 +7,7 @@ export const BLANK = -1;
 export const UNREADABLE = -2;
 
 export const MAX_INT32 = 2 ** 31 - 1;
-const TIME = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d))?$/;
+const TIME = /^\d\d?(:[0-5]\d){1,2}$/;
 const DATE = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)$/;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 
@@ -19,13 +19,22 @@ export const parseCount = (text: string): number => {
     : UNREADABLE;
 };
 
-/** `25:30:00` or `8:05`, in seconds. */
+const digitAt = (text: string, position: number): number =>
+  position >= 0 && position < text.length ? text.charCodeAt(position) - 48 : 0;
+
+const pairAt = (text: string, position: number): number =>
+  digitAt(text, position) * 10 + digitAt(text, position + 1);
+
+/** `25:30:00` or `8:05`, in seconds. It runs for every call, so it cuts no strings. */
 export const parseTime = (text: string): number => {
   if (text === '') return BLANK;
-  const parts = TIME.exec(text);
-  return parts
-    ? Number(parts[1]) * 3600 + Number(parts[2]) * 60 + Number(parts[3] ?? 0)
-    : UNREADABLE;
+  if (!TIME.test(text)) return UNREADABLE;
+  const colon = text[1] === ':' ? 1 : 2;
+  return (
+    pairAt(text, colon - 2) * 3600 +
+    pairAt(text, colon + 1) * 60 +
+    pairAt(text, colon + 4)
+  );
 };
 
 /** `20270328` or `2027-03-28`, as a day. Dates before 1970 are day 0. */
@@ -59,9 +68,11 @@ export const coordinatesIn = (
   return isOnEarth(point) ? point : null;
 };
 
-/** On one line, with single spaces. */
+/** On one line, with single spaces. It is a copy, since a slice would keep its file in memory. */
 export const tidy = (name: string): string =>
-  name
-    .normalize()
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  Buffer.from(
+    name
+      .normalize()
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+  ).toString();

@@ -1,5 +1,7 @@
 import type { Coordinates } from '@badator/contract';
 
+import { metresBetween } from '../../common/geo.js';
+
 export type Box = [west: number, south: number, east: number, north: number];
 
 export const boxOf = (points: readonly Coordinates[]): Box => {
@@ -15,6 +17,15 @@ export const boxOf = (points: readonly Coordinates[]): Box => {
 
 export const sizeOf = ([west, south, east, north]: Box): number =>
   (east - west) * (north - south);
+
+export const metresOutside = (
+  [west, south, east, north]: Box,
+  point: Coordinates,
+): number =>
+  metresBetween(point, {
+    lat: Math.min(Math.max(point.lat, south), north),
+    lon: Math.min(Math.max(point.lon, west), east),
+  });
 
 /** The middles of the cells of a square grid laid over the box. */
 export const gridOver = (

@@ -7,7 +7,10 @@ import { readRows } from '../read-rows.js';
 import type { Street } from '../timetable.types.js';
 import { coordinatesIn, tidy } from '../values.js';
 import { fold } from '../words.js';
+import { metresOutside, type Box } from './box.js';
 import type { Towns } from './towns.js';
+
+const MAX_METRES_AWAY = 100_000;
 
 interface StreetRows {
   name: string;
@@ -36,6 +39,7 @@ const locate = (
 
 export const readStreets = async (
   file: DataFile | undefined,
+  network: Box,
   towns: Towns,
   report: LoadReport,
 ): Promise<Street[]> => {
@@ -64,6 +68,11 @@ export const readStreets = async (
         `${row.get('lon')} ${row.get('lat')}`.trim(),
       );
     }
+    if (metresOutside(network, point) > MAX_METRES_AWAY) {
+      const cause =
+        'row skipped: it is far from every stop (are LON and LAT swapped?)';
+      return report.add(row, cause, name.shown);
+    }
     if (!name.key) return report.add(row, 'row skipped: STREET is empty');
 
     const where = city.key || towns.at(point)?.place.id;
@@ -78,5 +87,6 @@ export const readStreets = async (
     street.lats.push(point.lat);
     street.lons.push(point.lon);
   });
+  report.refuseIfNothingKept(file.name, streets.size);
   return mapPaced(streets.values(), (street) => locate(street, towns));
 };

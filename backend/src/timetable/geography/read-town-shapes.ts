@@ -8,7 +8,7 @@ import { addTo } from '../collections.js';
 import type { LoadReport } from '../load-report.js';
 import { tidy } from '../values.js';
 import { fold } from '../words.js';
-import { boxOf, type Box } from './box.js';
+import { boxOf, metresOutside, type Box } from './box.js';
 import { isPosition, pathsOf, pointOf, readFeatures } from './geojson.js';
 
 const NAME_KEYS = ['name', 'name:es', 'name:eu', 'name:en'];
@@ -47,11 +47,7 @@ const areasOf = (geometry: Geometry): Area[] => {
 
 const isWithinReach = (town: TownShape, point: Coordinates): boolean =>
   [boxOf([town.anchor]), ...town.areas.map(({ bbox }) => bbox)].some(
-    ([west, south, east, north]) =>
-      metresBetween(point, {
-        lat: Math.min(Math.max(point.lat, south), north),
-        lon: Math.min(Math.max(point.lon, west), east),
-      }) <= TOWN_REACH_METRES,
+    (box) => metresOutside(box, point) <= TOWN_REACH_METRES,
   );
 
 const shapeOf = (
@@ -118,5 +114,6 @@ export const readTownShapes = async (
     town.areas.push(...part.areas);
     town.centre ??= part.centre;
   });
+  report.refuseIfNothingKept(file.name, byName.size);
   return [...byName.values()].flat();
 };

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
-import { join, posix } from 'node:path';
+import { basename, join, posix } from 'node:path';
 import { crc32 } from 'node:zlib';
 
 import StreamZip, { type ZipEntry } from 'node-stream-zip';
@@ -25,9 +25,15 @@ const checkSize = (files: readonly { size: number }[]): void => {
   }
 };
 
-export const fileAt = (path: string, name = path): DataFile => ({
+export const fileAt = (path: string, name = basename(path)): DataFile => ({
   name,
-  open: () => createReadStream(path),
+  async *open() {
+    try {
+      yield* createReadStream(path);
+    } catch (error) {
+      throw new InputError(`${name} cannot be read: ${reasonOf(error)}`);
+    }
+  },
 });
 
 /** The names of a folder's GTFS files, as they are spelt there. */

@@ -18,8 +18,10 @@ const FORBIDDEN = 1;
 
 /** Booked service within an area or a window of time. */
 const isFlexible = (row: CsvRow): boolean =>
-  ['location_id', 'location_group_id', 'start_pickup_drop_off_window'].some(
-    (column) => row.get(column) !== '',
+  Boolean(
+    row.get('location_id') ||
+    row.get('location_group_id') ||
+    row.get('start_pickup_drop_off_window'),
   );
 
 const accessOf = (row: CsvRow): number =>

@@ -1,0 +1,31 @@
+import { Command } from 'commander';
+
+import {
+  DATA_SETTINGS,
+  readSettings,
+  type DataSettings,
+} from '../config/settings.js';
+import { loadRegion } from '../timetable/load-region.js';
+import { findingsIn, listFindings, summaryOf } from './check-report.js';
+import { inertText } from './feedback/inert-text.js';
+
+const MAX_LISTED = 30;
+
+const check = async (settings: DataSettings, limit: number): Promise<void> => {
+  const region = await loadRegion(settings);
+  const today = region.timetable.zone.dayOf(Date.now() / 1000);
+  const findings = findingsIn(region);
+  const lines = [...summaryOf(region, today), ...listFindings(findings, limit)];
+  console.log(inertText(lines.join('\n')));
+};
+
+export const checkCommand = (): Command =>
+  new Command('check')
+    .description('report on the data files, and fail if one cannot be used')
+    .option('--all', 'do not cut long lists short')
+    .action(({ all }: { all?: boolean }) =>
+      check(
+        readSettings(process.env, DATA_SETTINGS),
+        all ? Infinity : MAX_LISTED,
+      ),
+    );
