@@ -1,5 +1,8 @@
 import type { Trip } from '../timetable/timetable.types.js';
 
+/** A cancelled bus stays on the boards, marked. A deleted one does not. */
+export type RunStatus = 'running' | 'cancelled' | 'deleted';
+
 /** What live data says of one trip on one service day. */
 export interface LiveRun {
   /** The timetable's trip, or one made up for a run that the timetable lacks. */
@@ -14,6 +17,9 @@ export interface LiveRun {
   access: Uint8Array;
   /** By call: 1 where the time is a fresh prediction. */
   realtime: Uint8Array;
+  /** By call: 1 where the bus goes by without stopping. */
+  skipped: Uint8Array;
+  status: RunStatus;
 }
 
 /**
