@@ -1,0 +1,93 @@
+import type { Category, Language, Translated } from '@badator/contract';
+import bindings, {
+  type transit_realtime as Wire,
+} from 'gtfs-realtime-bindings';
+
+import { timeIn } from '../realtime/feed-message.js';
+import type { Timetable } from '../timetable/timetable.types.js';
+import {
+  ALWAYS,
+  inEveryLanguage,
+  type NoticeDraft,
+  type Span,
+} from './notice-draft.js';
+
+const { Effect } = bindings.transit_realtime.Alert;
+
+const CATEGORY: Partial<Record<Wire.Alert.Effect, Category>> = {
+  [Effect.NO_SERVICE]: 'incident',
+  [Effect.REDUCED_SERVICE]: 'incident',
+  [Effect.SIGNIFICANT_DELAYS]: 'incident',
+  [Effect.DETOUR]: 'incident',
+  [Effect.MODIFIED_SERVICE]: 'incident',
+  [Effect.STOP_MOVED]: 'incident',
+  [Effect.ADDITIONAL_SERVICE]: 'special',
+};
+
+/** Publishers write "until further notice" as a time this far off, or further. */
+const NEVER_SEC = Date.UTC(2200, 0) / 1000;
+
+const readText = (text?: Wire.ITranslatedString | null): Translated => {
+  const versions = (text?.translation ?? [])
+    .map((version) => ({
+      tag: version.language?.trim().toLowerCase() ?? '',
+      text: version.text.trim(),
+    }))
+    .filter((version) => version.text);
+  // `es-ES` serves for `es`, but a plain `en` is preferred to `en-html`.
+  const tagged = (language: Language | ''): string | undefined =>
+    (
+      versions.find(({ tag }) => tag === language) ??
+      versions.find(({ tag }) => tag.split(/[-_]/)[0] === language)
+    )?.text;
+  const [eu, en] = [tagged('eu'), tagged('en')];
+  const es = tagged('es') ?? tagged('') ?? eu ?? en ?? versions[0]?.text;
+  return inEveryLanguage({ es, eu, en });
+};
+
+const readSpans = (alert: Wire.IAlert): Span[] =>
+  [alert.impactPeriod, alert.activePeriod, alert.communicationPeriod]
+    .find((ranges) => ranges?.length)
+    ?.map((range) => ({
+      from: timeIn(range, 'start') ?? -Infinity,
+      to: timeIn(range, 'end') ?? Infinity,
+    }))
+    .filter(({ from }) => from < NEVER_SEC)
+    .map(({ from, to }) => ({ from, to: to < NEVER_SEC ? to : Infinity })) ?? [
+    ALWAYS,
+  ];
+
+const lineIdOf = (
+  { tripsById, lines }: Timetable,
+  { routeId, trip }: Wire.IEntitySelector,
+): string | undefined => {
+  const line = tripsById.get(trip?.tripId ?? '')?.[0].pattern.line;
+  return (
+    routeId ||
+    trip?.routeId ||
+    (line === undefined ? undefined : lines[line].id)
+  );
+};
+
+/** An alert with no text at all tells a rider nothing, and gives no draft. */
+export const draftOfAlert = (
+  alert: Wire.IAlert,
+  timetable: Timetable,
+): NoticeDraft | undefined => {
+  const header = readText(alert.headerText);
+  const body = readText(alert.descriptionText);
+  if (!header.es && !body.es) return undefined;
+  const selectors = alert.informedEntity ?? [];
+  const linesOf = (some: Wire.IEntitySelector[]): string[] =>
+    some.flatMap((selector) => lineIdOf(timetable, selector) ?? []);
+  return {
+    category: CATEGORY[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'alert',
+    title: header.es ? header : body,
+    body,
+    lineIds: linesOf(selectors),
+    wholeLineIds: linesOf(selectors.filter(({ stopId }) => !stopId)),
+    stopIds: selectors.flatMap(({ stopId }) => stopId || []),
+    spans: readSpans(alert),
+    source: 'disruption',
+  };
+};
