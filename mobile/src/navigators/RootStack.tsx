@@ -4,9 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { AboutScreen } from '@/screens/about/AboutScreen';
+import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
+import { HelpScreen } from '@/screens/help/HelpScreen';
 import { JourneyDetailScreen } from '@/screens/journey/JourneyDetailScreen';
 import { ResultsScreen } from '@/screens/journey/ResultsScreen';
+import { LineDetailScreen } from '@/screens/lines/LineDetailScreen';
+import { LinesScreen } from '@/screens/lines/LinesScreen';
+import { NoticeDetailScreen } from '@/screens/notices/NoticeDetailScreen';
 import { PlannerScreen } from '@/screens/plan/PlannerScreen';
+import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { typeScale, usePalette, useTextScale } from '@/theme';
 import type { StackParams } from '@/types/navigation';
 
@@ -51,6 +59,14 @@ export const RootStack = (): ReactElement => {
       <Stack.Screen name="Planner" component={PlannerScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="JourneyDetail" component={JourneyDetailScreen} />
+      <Stack.Screen name="LineDetail" component={LineDetailScreen} />
+      <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
+      <Stack.Screen name="Lines" component={LinesScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 };

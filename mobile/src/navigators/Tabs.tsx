@@ -8,6 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LanguageScreen } from '@/screens/language/LanguageScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { NoticesScreen } from '@/screens/notices/NoticesScreen';
 import { useStoreSelector } from '@/store/hooks';
 import { corner, makeStyles, space } from '@/theme';
 import type { TabParams } from '@/types/navigation';
@@ -67,6 +69,8 @@ export const Tabs = (): ReactElement => {
       })}
     >
       <Tab.Screen name="Plan" component={HomeScreen} />
+      <Tab.Screen name="Notices" component={NoticesScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 };

@@ -45,12 +45,12 @@ const isSameJourney = (a: Journey, b: Journey): boolean =>
   [tripsOf, leaves, arrives].filter((fact) => fact(a) === fact(b)).length >= 2;
 
 /**
- * The journeys just past `page`, earliest departure first.
+ * The journeys just past `page`, which holds a bus; earliest departure first.
  *
  * One search from the page's last journey would skip a slower one with fewer
  * transfers that the last one overtakes. Only a direct bus leaves nothing worth
  * showing behind it, so this searches from the last direct one, and from each
- * journey after that.
+ * journey seen after that.
  */
 export const findNextPage = async (
   way: Way,
@@ -63,10 +63,13 @@ export const findNextPage = async (
 ): Promise<Journey[]> => {
   const { mode, start, finish, justPast } = WAYS[way];
   const rides = sortedBy(page.filter(hasBus), start);
-  const lastDirect = rides.findLastIndex(({ transfers }) => transfers === 0);
+  const first = rides.findLast(({ transfers }) => transfers === 0) ?? rides[0];
+  const origins = seen.filter(
+    (ride) => hasBus(ride) && start(ride) >= start(first),
+  );
 
   const answers = await Promise.all(
-    rides.slice(Math.max(lastDirect, 0)).map(async (ride) => {
+    origins.map(async (ride) => {
       const found = await search(mode, justPast(ride));
       // The server answers a time that has passed with the journeys from now on.
       return found.filter((journey) => start(journey) > start(ride));

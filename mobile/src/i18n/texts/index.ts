@@ -1,5 +1,14 @@
+export { about } from './about';
 export { common } from './common';
 export { device } from './device';
+export { favourites } from './favourites';
+export { feedback } from './feedback';
+export { help } from './help';
 export { journey } from './journey';
+export { lines } from './lines';
+export { more } from './more';
+export { notices } from './notices';
 export { plan } from './plan';
+export { privacy } from './privacy';
+export { settings } from './settings';
 export { time } from './time';
