@@ -5,11 +5,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Toast from 'react-native-toast-message';
 import { useStore } from 'react-redux';
 
+import { Toasts } from '@/components/shell/Toasts';
 import { i18n } from '@/i18n';
 import type { BackendClient } from '@/services/backend/client';
 import type { LocationService } from '@/services/location';
@@ -80,19 +79,6 @@ const WithStore = ({ onStore, children }) => {
   return ready && children;
 };
 
-const toastConfig = {
-  message: ({ text1, props: { action } }) => (
-    <>
-      <Text>{text1}</Text>
-      {action && (
-        <Text role="button" onPress={action.onPress}>
-          {action.label}
-        </Text>
-      )}
-    </>
-  ),
-};
-
 /**
  * Renders one screen or component, with fake services. A screen gets `route`
  * and `navigation` as props. It stays drawn when it navigates away, and
@@ -135,7 +121,7 @@ export const renderApp = async (
                   </Stack.Screen>
                 </Stack.Navigator>
               </NavigationContainer>
-              <Toast config={toastConfig} autoHide={false} />
+              <Toasts />
             </ThemeProvider>
           </WithStore>
         </DataProvider>
@@ -152,4 +138,20 @@ export const renderApp = async (
 export const renderWholeApp = (options: Options = {}) => {
   const { App } = require('@/App');
   return launch((services) => <App services={services} />, options);
+};
+
+/** Runs a hook inside a screen. `result.current` is what it last returned. */
+export const renderAppHook = async (
+  useSubject: () => unknown,
+  options: Options = {},
+) => {
+  const result = { current: undefined };
+  const keep = (value) => Object.assign(result, { current: value });
+  const Probe = () => {
+    const value = useSubject();
+    // Spreading reads every field, so a query reports a change in any of them.
+    useEffect(() => void keep(value instanceof Object ? { ...value } : value));
+    return null;
+  };
+  return { ...(await renderApp(<Probe />, options)), result };
 };

@@ -15,6 +15,12 @@ import type { AppStore } from './store';
 /** The waits between a message's five attempts. */
 const BACKOFF_MS = [5_000, 15_000, 45_000, 135_000];
 const ERASURE_RETRY_MS = 15_000;
+/** How long the server may still be storing a message that it never answered. */
+const UNANSWERED_GRACE_MS = 15_000;
+
+const wentUnanswered = (error: unknown): boolean =>
+  error instanceof RequestFailure &&
+  ['offline', 'timeout'].includes(error.kind);
 
 /**
  * Sends queued feedback and erasures. One request runs at a time, so an erasure
@@ -33,6 +39,7 @@ export const createOutbox = (
   const inTurn = createTurns();
   const waits = new Map<string, ReturnType<typeof setTimeout>>();
   let isRunning = false;
+  let unansweredAt = -Infinity;
 
   const wait = (id: string, delayMs: number | undefined): void => {
     if (!isRunning || delayMs === undefined) return;
@@ -48,11 +55,6 @@ export const createOutbox = (
     waits.clear();
   };
 
-  const wasDisconnected = (error: unknown): boolean =>
-    error instanceof RequestFailure &&
-    error.kind === 'offline' &&
-    !store.getState().connection.deviceConnected;
-
   const send = async ({
     attempts,
     ...feedback
@@ -61,13 +63,21 @@ export const createOutbox = (
       await backend.sendFeedback(feedback);
       store.dispatch(feedbackDelivered(feedback.id));
     } catch (error) {
-      if (wasDisconnected(error)) return wait(feedback.id, BACKOFF_MS[0]);
+      if (wentUnanswered(error)) {
+        unansweredAt = performance.now();
+        // Only attempts made online count.
+        if (!store.getState().connection.deviceConnected) {
+          return wait(feedback.id, BACKOFF_MS[0]);
+        }
+      }
       wait(feedback.id, BACKOFF_MS.at(attempts));
       store.dispatch(attemptFailed(feedback.id));
     }
   };
 
   const erase = async (installId: string): Promise<void> => {
+    const grace = unansweredAt + UNANSWERED_GRACE_MS - performance.now();
+    if (grace > 0) return wait(installId, grace);
     try {
       await backend.eraseFeedback({ installId });
       store.dispatch(erasureConfirmed(installId));

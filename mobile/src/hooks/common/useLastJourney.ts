@@ -6,6 +6,7 @@ import {
   journeyEnded,
   type LastJourney,
 } from '@/store/slices/lastJourneySlice';
+import { hasEnded } from '@/utils/journeyFacts';
 
 import { useServerNow } from './useServerNow';
 
@@ -14,13 +15,11 @@ export const useLastJourney = (): LastJourney | null => {
   const dispatch = useStoreDispatch();
   const last = useStoreSelector((state) => state.lastJourney);
   const now = useServerNow(MINUTE_MS);
-  // Arrivals are cut down to the minute.
-  const hasEnded =
-    last !== null && now >= Date.parse(last.journey.arrival) + MINUTE_MS;
+  const isOver = last !== null && hasEnded(last.journey, now);
 
   useEffect(() => {
-    if (hasEnded) dispatch(journeyEnded());
-  }, [dispatch, hasEnded]);
+    if (isOver) dispatch(journeyEnded());
+  }, [dispatch, isOver]);
 
-  return hasEnded ? null : last;
+  return isOver ? null : last;
 };

@@ -44,7 +44,7 @@ const stopPath = (ref: StopRef): string =>
 const stopParams = (ref: StopRef): { by?: 'id' } =>
   'id' in ref ? { by: 'id' } : {};
 
-/** With an address that is not https, every call fails and nothing is sent. */
+/** Throws when the address is not https. */
 export const createBackendClient = (address: string): BackendClient => {
   const { request, onContact } = createTransport(address);
   const post = <T>(

@@ -36,7 +36,11 @@ const contactThrough = (response: AxiosResponse, sentAt: number): Contact => {
 };
 
 export const createTransport = (address: string): Transport => {
-  const isEncrypted = /^https:\/\/[^/]/i.test(address);
+  if (!/^https:\/\/[^/]/i.test(address)) {
+    throw new Error(
+      `The backend's address must start with https://, but is "${address}".`,
+    );
+  }
   const http = axios.create({
     baseURL: address,
     allowAbsoluteUrls: false,
@@ -60,7 +64,6 @@ export const createTransport = (address: string): Transport => {
 
   return {
     request: async <T>(config: AxiosRequestConfig) => {
-      if (!isEncrypted) throw new RequestFailure('https_required');
       const sentAt = Date.now();
       const response = await http.request<T>(config).catch((error: unknown) => {
         throw explain(error, sentAt);
