@@ -3,8 +3,10 @@ const MAX_HEADER_LINE = 50;
 
 export const LINE_END = /\r\n|\n|\r/;
 
-export interface CsvHeader {
+interface CsvHeader {
   line: number;
+  /** Where in the text it begins. */
+  start: number;
   separator: string;
   /** The required columns that it lacks. */
   missing: readonly string[];
@@ -18,17 +20,24 @@ export const columnName = (heading: string): string =>
  * closest. Titles above it are passed over, and it settles the separator.
  */
 export const findCsvHeader = (
-  start: string,
+  text: string,
   required: readonly string[],
 ): CsvHeader => {
-  let best: CsvHeader = { line: 1, separator: ',', missing: required };
-  const lines = start.split(LINE_END, MAX_HEADER_LINE);
-  for (const [index, text] of lines.entries()) {
+  let best: CsvHeader = {
+    line: 1,
+    start: 0,
+    separator: ',',
+    missing: required,
+  };
+  let end = 0;
+  for (const [index, line] of text.split(LINE_END, MAX_HEADER_LINE).entries()) {
+    const start = text.indexOf(line, end);
+    end = start + line.length;
     for (const separator of SEPARATORS) {
-      const names = text.split(separator).map(columnName);
+      const names = line.split(separator).map(columnName);
       const missing = required.filter((name) => !names.includes(name));
       if (missing.length < best.missing.length) {
-        best = { line: index + 1, separator, missing };
+        best = { line: index + 1, start, separator, missing };
       }
       if (missing.length === 0) return best;
     }

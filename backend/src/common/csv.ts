@@ -1,8 +1,7 @@
-import { pipeline } from 'node:stream/promises';
-
-import { LINE_END, findCsvHeader } from './csv-header.js';
-import { RowParser, csvFault } from './csv-parser.js';
-import type { CsvRow } from './csv-row.js';
+import { findCsvHeader } from './csv-header.js';
+import { MAX_ROW_KB, RecordSplitter, csvFault } from './csv-records.js';
+import { CsvRow } from './csv-row.js';
+import { decodeText } from './text.js';
 
 /** A file that is read piece by piece, wherever it lies. */
 export interface DataFile {
@@ -10,31 +9,34 @@ export interface DataFile {
   open(): AsyncIterable<Buffer>;
 }
 
-const NOT_UTF8 = 'not UTF-8 text. Save the file as UTF-8.';
+const isFilled = (field: string): boolean => field.trim() !== '';
 
-/** Passes the chunks on, or throws with the line of the first bad byte. */
-async function* checkUtf8(
+/** The file in blocks that end where a line does. */
+async function* wholeLines(
   file: DataFile,
-  linesRead: () => number,
+  nextLine: () => number,
 ): AsyncGenerator<Buffer> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const decode = (bytes?: Buffer): void => {
-    try {
-      decoder.decode(bytes, { stream: bytes !== undefined });
-    } catch {
-      // A chunk may begin inside a sound character.
-      const [good] = /^\uFFFD{0,3}[^\uFFFD\0]*/.exec(String(bytes ?? '')) ?? [
-        '',
-      ];
-      const line = linesRead() + good.split(LINE_END).length - 1;
-      throw csvFault(file.name, line, NOT_UTF8);
-    }
-  };
+  let rest: Buffer = Buffer.alloc(0);
   for await (const chunk of file.open()) {
-    decode(chunk);
-    yield chunk;
+    const bytes = Buffer.concat([rest, chunk]);
+    // A CR at the very end may be the first half of a CRLF.
+    const end =
+      1 +
+      Math.max(
+        bytes.lastIndexOf('\n'),
+        bytes.subarray(0, -1).lastIndexOf('\r'),
+      );
+    if (end > 0) yield bytes.subarray(0, end);
+    rest = bytes.subarray(end);
+    if (rest.length > MAX_ROW_KB * 1024) {
+      throw csvFault(
+        file.name,
+        nextLine(),
+        `the row is over ${MAX_ROW_KB} kB long`,
+      );
+    }
   }
-  decode();
+  yield rest;
 }
 
 /**
@@ -47,26 +49,31 @@ export const readCsv = async (
   required: readonly string[],
   visit: (row: CsvRow) => void,
 ): Promise<void> => {
-  let parser: RowParser | undefined;
-  const chunks = checkUtf8(file, () => parser?.info.lines ?? 1);
-  try {
-    const first = await chunks.next();
-    const start = first.done ? '' : String(first.value);
-    if (start.trim() === '') return;
-
-    const header = findCsvHeader(start, required);
-    if (header.missing.length > 0) {
-      const cause = `the header has no column named ${header.missing.join(', ')}`;
-      throw csvFault(file.name, header.line, cause);
+  let row: CsvRow | undefined;
+  const accept = (fields: string[], line: number): void => {
+    if (!row) {
+      row = new CsvRow(file.name, fields);
+    } else if (fields.some(isFilled)) {
+      row.moveTo(line, fields);
+      visit(row);
     }
-    parser = new RowParser(file.name, header, visit).resume();
-    await pipeline(async function* () {
-      yield first.value;
-      yield* chunks;
-    }, parser);
-  } catch (error) {
-    throw parser ? parser.explain(error) : error;
-  } finally {
-    await chunks.return(undefined);
+  };
+
+  let splitter: RecordSplitter | undefined;
+  const nextLine = (): number => splitter?.nextLine ?? 1;
+  for await (const block of wholeLines(file, nextLine)) {
+    const text = decodeText(block, file.name, nextLine());
+    if (splitter) {
+      splitter.add(text);
+    } else if (isFilled(text)) {
+      const { line, start, separator, missing } = findCsvHeader(text, required);
+      if (missing.length > 0) {
+        const cause = `the header has no column named ${missing.join(', ')}`;
+        throw csvFault(file.name, line, cause);
+      }
+      splitter = new RecordSplitter(file.name, separator, line, accept);
+      splitter.add(text.slice(start));
+    }
   }
+  splitter?.end();
 };

@@ -1,4 +1,4 @@
-import { csvFault } from '../../common/csv-parser.js';
+import { csvFault } from '../../common/csv-records.js';
 import { InputError } from '../../common/errors.js';
 import { PointIndex } from '../../common/geo.js';
 import { forEachPaced } from '../../common/pacer.js';
