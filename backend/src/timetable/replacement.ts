@@ -32,7 +32,7 @@ export const objectionTo = (
     return `The new timetable looks incomplete: ${cutOff.join(', ')} is cut off or missing`;
   }
   if (danglingShare(next) > danglingShare(current) + DANGLING_TOLERANCE) {
-    return `The new timetable looks incomplete: its files disagree on ${next.report.danglingTrips} trips`;
+    return `The new timetable looks incomplete: its files disagree on ${Math.ceil(next.report.danglingTrips)} trips`;
   }
   return null;
 };

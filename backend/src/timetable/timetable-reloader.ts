@@ -71,7 +71,7 @@ export class TimetableReloader implements OnModuleInit, OnModuleDestroy {
     this.watcher.cancel();
   }
 
-  @Interval(POLL_MS)
+  @Interval('timetable', POLL_MS)
   async poll(): Promise<void> {
     if (this.isBusy) return;
     this.isBusy = true;

@@ -11,6 +11,8 @@ import { metresOutside, type Box } from './box.js';
 import type { Towns } from './towns.js';
 
 const MAX_METRES_AWAY = 100_000;
+/** What a spreadsheet adds to a whole number. */
+const NO_FRACTION = /(?<=\d)[.,]00?$/;
 
 interface StreetRows {
   name: string;
@@ -83,7 +85,7 @@ export const readStreets = async (
       lats: [],
       lons: [],
     }));
-    street.numbers.push(textIn(row, 'number').shown);
+    street.numbers.push(textIn(row, 'number').shown.replace(NO_FRACTION, ''));
     street.lats.push(point.lat);
     street.lons.push(point.lon);
   });

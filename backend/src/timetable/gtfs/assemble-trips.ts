@@ -15,68 +15,98 @@ import {
 
 type Network = Pick<Timetable, 'stops' | 'lines'>;
 
-/** A trip that may have lost its end goes by its line's name, not by a stop that it runs past. */
-const destinationOf = (
-  trip: TripRecord,
-  rows: readonly Call[],
-  { stops, lines }: Network,
-): string => {
-  const { stop, sequence } = rows[rows.length - 1];
-  const endIsKnown = stop !== NONE && sequence >= trip.lostSequence;
-  return trip.headsign || (endIsKnown ? stops[stop] : lines[trip.line]).name;
+/** Frequencies count from the trip's first row, even when its first usable call comes later. */
+const startsOf = (
+  { starts }: TripRecord,
+  firstRow: Call,
+  { departure }: Call,
+  isWhole: boolean,
+): number[] => {
+  if (!starts) return [departure];
+  if (!isWhole || !isTimed(firstRow)) return [];
+  return Array.from(starts, (start) => start + departure - firstRow.departure);
 };
 
 /** Turns each trip's rows into a ride that can be trusted, or reports why not. */
+class TripAssembler {
+  readonly patterns = new PatternSet();
+  private readonly nextStopSigns: NextStopSigns;
+
+  constructor(
+    private readonly network: Network,
+    private readonly report: LoadReport,
+  ) {
+    this.nextStopSigns = new NextStopSigns(network.stops);
+  }
+
+  add(trip: TripRecord, given: Call[]): void {
+    // One missing stop on a busy line is a small loss, so such a trip counts in part.
+    const unknown = given.filter(({ stop }) => stop === NONE).length;
+    this.report.danglingTrips +=
+      given.length === 0 ? 1 : unknown / given.length;
+
+    const rows = withoutRepeats(given);
+    if (!rows)
+      return this.note(trip, 'trip skipped: two calls have one stop_sequence');
+    if (!carryPastMidnight(rows)) {
+      return this.note(trip, 'trip skipped: its times go back');
+    }
+    const isWhole = trip.straySequences.every((stray) =>
+      rows.some(({ sequence }) => sequence === stray),
+    );
+    fillBlankTimes(rows, this.network.stops, isWhole);
+
+    const calls = rows.filter((call) => call.stop !== NONE && isTimed(call));
+    if (calls.length < 2) {
+      return this.note(
+        trip,
+        'trip skipped: it has fewer than two usable stop times',
+      );
+    }
+    const starts = startsOf(trip, rows[0], calls[0], isWhole);
+    if (starts.length === 0) {
+      return this.note(
+        trip,
+        'trip skipped: a broken row hides when its frequencies start',
+      );
+    }
+    if (rows.some(({ arrival }) => arrival === BLANK)) {
+      this.note(
+        trip,
+        'calls skipped: blank times need a timed call before and after',
+      );
+    }
+    this.fillDirections(trip, rows, isWhole);
+    this.patterns.add(trip, calls, starts);
+  }
+
+  /** A trip that may have lost its end goes by its line's name, not by a stop that it runs past. */
+  private fillDirections(
+    trip: TripRecord,
+    rows: Call[],
+    isWhole: boolean,
+  ): void {
+    const { stops, lines } = this.network;
+    const { stop } = rows[rows.length - 1];
+    const end = isWhole && stop !== NONE ? stops[stop] : lines[trip.line];
+    this.nextStopSigns.clear(rows);
+    for (const call of rows) call.headsign ||= trip.headsign || end.name;
+  }
+
+  private note({ id, fileLine }: TripRecord, cause: string): void {
+    this.report.add({ file: 'trips.txt', line: fileLine }, cause, id);
+  }
+}
+
 export const assembleTrips = async (
   trips: Iterable<TripRecord>,
   table: CallTable,
   network: Network,
   report: LoadReport,
 ): Promise<PatternSet> => {
-  const patterns = new PatternSet();
-  const nextStopSigns = new NextStopSigns(network.stops);
-
-  await forEachPaced(trips, (trip) => {
-    const note = (cause: string): void =>
-      report.add({ file: 'trips.txt', line: trip.fileLine }, cause, trip.id);
-
-    const rows = withoutRepeats(table.callsUpTo(trip.lastRow));
-    if (!rows) return note('trip skipped: two calls have one stop_sequence');
-    if (rows.length === 0 || rows.some(({ stop }) => stop === NONE)) {
-      report.danglingTrips++;
-    }
-    if (!carryPastMidnight(rows))
-      return note('trip skipped: its times go back');
-    fillBlankTimes(rows, network.stops);
-
-    const calls = rows.filter((call) => call.stop !== NONE && isTimed(call));
-    if (calls.length < 2) {
-      return note('trip skipped: it has fewer than two usable stop times');
-    }
-    if (
-      trip.starts &&
-      (trip.starts.size === 0 ||
-        !isTimed(rows[0]) ||
-        trip.lostSequence !== NONE)
-    ) {
-      return note(
-        'trip skipped: a broken row hides when its frequencies start',
-      );
-    }
-    if (rows.some(({ arrival }) => arrival === BLANK)) {
-      note('calls skipped: blank times need a timed call before and after');
-    }
-
-    nextStopSigns.clear(rows);
-    const destination = destinationOf(trip, rows, network);
-    for (const call of calls) call.headsign ||= destination;
-
-    // Frequencies count from the trip's first row, even when that call is lost.
-    const lead = calls[0].departure - rows[0].departure;
-    const starts = trip.starts
-      ? Array.from(trip.starts, (start) => start + lead)
-      : [calls[0].departure];
-    patterns.add(trip, calls, starts);
-  });
-  return patterns;
+  const assembler = new TripAssembler(network, report);
+  await forEachPaced(trips, (trip) =>
+    assembler.add(trip, table.callsUpTo(trip.lastRow)),
+  );
+  return assembler.patterns;
 };

@@ -38,7 +38,8 @@ class StopTimeReader {
   readonly calls = new CallTable();
   private readonly unknownTrips = new Set<string>();
   private previousTrip?: TripRecord;
-  private previousSequence = NONE;
+  private previousSequence = MAX_INT32;
+  private previousStep = 0;
 
   constructor(
     private readonly feed: Feed,
@@ -54,35 +55,40 @@ class StopTimeReader {
         : this.table.trips.get(id);
     const sequence = parseCount(row.get('stop_sequence'));
     if (!trip) {
-      this.skipUnknownTrip(row, sequence);
+      this.skipUnknownTrip(row);
     } else if (sequence < 0) {
       this.feed.skip(row, 'stop_sequence', 'is not a whole number');
       this.lose(row);
     } else {
       trip.lastRow = this.calls.add(this.callIn(row, sequence), trip.lastRow);
     }
+    this.follow(trip, sequence);
+  }
+
+  lose(row: CsvRow): void {
+    this.table.trips.get(row.get('trip_id'))?.straySequences.push(NONE);
+  }
+
+  /** An unknown trip's row that counts on from a known one's, or up to it, may be that one's, mistyped. */
+  private follow(trip: TripRecord | undefined, sequence: number): void {
+    const step = sequence - this.previousSequence;
+    if (step === 1 || (step > 0 && step === this.previousStep)) {
+      if (!trip) this.previousTrip?.straySequences.push(sequence);
+      else if (!this.previousTrip)
+        trip.straySequences.push(this.previousSequence);
+    }
+    this.previousStep = step;
     this.previousTrip = trip;
     this.previousSequence = sequence;
   }
 
-  /** A row with no known place in its trip may have been the last. */
-  lose(row: CsvRow): void {
-    const trip = this.table.trips.get(row.get('trip_id'));
-    if (trip) trip.lostSequence = MAX_INT32;
-  }
-
-  private skipUnknownTrip(row: CsvRow, sequence: number): void {
+  private skipUnknownTrip(row: CsvRow): void {
     const id = row.get('trip_id');
     if (this.table.skippedIds.has(id)) return;
     this.feed.skip(row, 'trip_id', 'is not in trips.txt');
     if (this.unknownTrips.has(id)) return;
     this.unknownTrips.add(id);
     this.feed.report.danglingTrips++;
-    // It carries on the count of the trip above, so it may be that trip's, mistyped.
-    const trip = this.previousTrip;
-    if (trip && sequence > this.previousSequence) {
-      trip.lostSequence = Math.max(trip.lostSequence, sequence);
-    }
   }
 
   /** An unusable row is kept too, marked, since its neighbours may depend on it. */

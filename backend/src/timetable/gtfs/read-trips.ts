@@ -19,8 +19,8 @@ export interface TripRecord {
   starts: Set<number> | null;
   /** The latest of its rows in the CallTable, or NONE. */
   lastRow: number;
-  /** A row that is not in that table may have had up to this `stop_sequence`. */
-  lostSequence: number;
+  /** The `stop_sequence`, or NONE, of each row outside that table that may be its own. */
+  straySequences: number[];
 }
 
 export interface TripTable {
@@ -96,7 +96,7 @@ export const readTrips = async (
         blockId: row.get('block_id'),
         starts: null,
         lastRow: NONE,
-        lostSequence: NONE,
+        straySequences: [],
       });
     },
     (row) => table.skippedIds.add(row.get('trip_id')),

@@ -69,10 +69,16 @@ const interpolate = (span: Call[], stops: readonly Stop[]): void => {
   }
 };
 
-/** Fills the blanks between two timed calls. Those beside an unreadable time stay blank. */
-export const fillBlankTimes = (calls: Call[], stops: readonly Stop[]): void => {
+/** Fills the blanks between two timed calls, unless a time that lay among them is lost. */
+export const fillBlankTimes = (
+  calls: Call[],
+  stops: readonly Stop[],
+  isWhole: boolean,
+): void => {
   let anchor = NONE;
   calls.forEach((call, at) => {
+    if (!isWhole && at > 0 && call.sequence > calls[at - 1].sequence + 1)
+      anchor = NONE;
     if (call.arrival === BLANK) return;
     if (isTimed(call) && anchor !== NONE && at - anchor > 1) {
       interpolate(calls.slice(anchor, at + 1), stops);
