@@ -16,7 +16,7 @@ interface MyLocation {
 }
 
 export const useMyLocation = (): MyLocation => {
-  const { t } = useTranslation('device');
+  const { t } = useTranslation(['device', 'plan']);
   const { location } = useServices();
   const [denied, setDenied] = useState(false);
   const [locating, setLocating] = useState(false);
@@ -35,7 +35,7 @@ export const useMyLocation = (): MyLocation => {
 
     if (outcome.kind !== 'precise') showToast(t(`location.${outcome.kind}`));
     return 'position' in outcome
-      ? { ...MY_LOCATION, ...outcome.position, label: t('location.label') }
+      ? { ...MY_LOCATION, ...outcome.position, label: t('plan:location.name') }
       : null;
   }, [location, t]);
 

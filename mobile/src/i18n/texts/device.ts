@@ -11,7 +11,6 @@ export const device = defineTexts({
     feedbackUndelivered:
       'Your message could not be sent. It is kept under More › Feedback, where you can retry.',
     location: {
-      label: 'My location',
       denied: 'Location is not allowed. Type where you start from.',
       switchedOff:
         'Location is switched off on this device. Turn it on, or type where you start from.',
@@ -30,7 +29,6 @@ export const device = defineTexts({
     feedbackUndelivered:
       'No se ha podido enviar tu mensaje. Sigue en Más › Comentarios, donde puedes reintentarlo.',
     location: {
-      label: 'Mi ubicación',
       denied: 'No hay permiso de ubicación. Escribe desde dónde sales.',
       switchedOff:
         'La ubicación está desactivada en este dispositivo. Actívala o escribe desde dónde sales.',
@@ -49,7 +47,6 @@ export const device = defineTexts({
     feedbackUndelivered:
       'Ezin izan da zure mezua bidali. Gehiago › Iritziak atalean dago, berriro saiatzeko.',
     location: {
-      label: 'Nire kokapena',
       denied: 'Ez dago kokapen-baimenik. Idatzi nondik abiatzen zaren.',
       switchedOff:
         'Kokapena desaktibatuta dago gailu honetan. Aktibatu, edo idatzi nondik abiatzen zaren.',
