@@ -1,7 +1,7 @@
 import { MAX_JOURNEYS, MINUTE_MS } from '@badator/contract';
 import type { Journey, JourneyMode } from '@badator/contract';
 
-import { busesOf, hasBus } from '@/utils/journeyFacts';
+import { busesOf, hasBus, minutesToLeave } from '@/utils/journeyFacts';
 
 export type Way = 'earlier' | 'later';
 
@@ -49,8 +49,8 @@ const isSameJourney = (a: Journey, b: Journey): boolean =>
  *
  * One search from the page's last journey would skip a slower one with fewer
  * transfers that the last one overtakes. Only a direct bus leaves nothing worth
- * showing behind it, so this searches from the last direct one, and from each
- * journey seen after that.
+ * showing behind it, so this searches from the last direct one, from each
+ * journey seen after that, and from each overtaken one that turns up.
  */
 export const findNextPage = async (
   way: Way,
@@ -67,22 +67,29 @@ export const findNextPage = async (
   const origins = seen.filter(
     (ride) => hasBus(ride) && start(ride) >= start(first),
   );
-
-  const answers = await Promise.all(
-    origins.map(async (ride) => {
-      const found = await search(mode, justPast(ride));
-      // The server answers a time that has passed with the journeys from now on.
-      return found.filter((journey) => start(journey) > start(ride));
-    }),
-  );
-
   const fresh: Journey[] = [];
-  for (const journey of sortedBy(answers.flat().filter(hasBus), finish)) {
-    const hasLeft = leaves(journey) + MINUTE_MS <= now;
-    const isKnown = [...seen, ...fresh].some((other) =>
-      isSameJourney(other, journey),
-    );
-    if (!hasLeft && !isKnown) fresh.push(journey);
-  }
-  return sortedBy(fresh.slice(0, MAX_JOURNEYS), leaves);
+
+  const isNew = (journey: Journey): boolean =>
+    hasBus(journey) &&
+    minutesToLeave(journey, now) >= 0 &&
+    ![...seen, ...fresh].some((other) => isSameJourney(other, journey));
+
+  const searchPast = async (ride: Journey): Promise<void> => {
+    for (const journey of await search(mode, justPast(ride))) {
+      // The server answers a time that has passed with the journeys from now on.
+      if (start(journey) <= start(ride) || !isNew(journey)) continue;
+      fresh.push(journey);
+      const isOvertaken = origins.some(
+        (other) => start(other) > start(journey),
+      );
+      if (isOvertaken) await searchPast(journey);
+    }
+  };
+
+  await Promise.all(origins.map(searchPast));
+  const nearest = sortedBy(sortedBy(fresh, start), finish).slice(
+    0,
+    MAX_JOURNEYS,
+  );
+  return sortedBy(nearest, leaves);
 };
