@@ -5,7 +5,11 @@ import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
 import { LinesModule } from './lines/lines.module.js';
 import { NetworkModule } from './network/network.module.js';
+import { NoticesModule } from './notices/notices.module.js';
+import { PlacesModule } from './places/places.module.js';
 import { PrivacyModule } from './privacy/privacy.module.js';
+import { RealtimeModule } from './realtime/realtime.module.js';
+import { StopsModule } from './stops/stops.module.js';
 import { TimetableModule } from './timetable/timetable.module.js';
 import { WebModule } from './web/web.module.js';
 
@@ -15,8 +19,12 @@ import { WebModule } from './web/web.module.js';
     HttpModule,
     HealthModule,
     TimetableModule,
+    RealtimeModule,
     NetworkModule,
+    PlacesModule,
     LinesModule,
+    StopsModule,
+    NoticesModule,
     FeedbackModule,
     PrivacyModule,
     WebModule,

@@ -7,7 +7,7 @@ import {
 } from '../config/settings.js';
 import { loadRegion } from '../timetable/load-region.js';
 import { findingsIn, listFindings, summaryOf } from './check-report.js';
-import { inertText } from './feedback/inert-text.js';
+import { inertText } from './inert-text.js';
 
 const MAX_LISTED = 30;
 

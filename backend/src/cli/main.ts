@@ -1,10 +1,12 @@
 import { Command } from 'commander';
 import { InputError } from '../common/errors.js';
 import { loadEnvFile } from '../config/env-file.js';
+import { checkCommand } from './check.command.js';
 import { feedbackCommand } from './feedback.command.js';
 
 const program = new Command('npm run owner --')
   .description("The network owner's tools. They take the server's settings.")
+  .addCommand(checkCommand())
   .addCommand(feedbackCommand());
 
 try {

@@ -1,5 +1,5 @@
 import type { FeedbackRow } from '../../database/schema.js';
-import { inertText } from './inert-text.js';
+import { inertText } from '../inert-text.js';
 
 const PREVIEW_LENGTH = 60;
 const LABEL_WIDTH = 21;
