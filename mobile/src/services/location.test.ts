@@ -71,6 +71,7 @@ it('does not take Android’s lapsed "Only this time" for a denial', async () =>
 it('tells location switched off from a denial', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
   setPermission('denied', false);
+  expect(await service.isDenied()).toBe(false);
   expect(await service.locate()).toEqual({ kind: 'switchedOff' });
 });
 

@@ -3,6 +3,8 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 const FIX_TIMEOUT_MS = 15_000;
+/** A browser answers a permission request only once it has a fix, which may be never. */
+const PROMPT_AND_FIX_TIMEOUT_MS = 60_000;
 /** Past this, the stop that looks nearest may well not be. */
 const COARSE_METRES = 200;
 
@@ -33,18 +35,22 @@ const takeFix = async (): Promise<LocationOutcome> => {
   };
 };
 
-const takeFixInTime = (): Promise<LocationOutcome> =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve({ kind: 'noFix' }), FIX_TIMEOUT_MS);
-    takeFix()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+const within = (
+  limitMs: number,
+  outcome: Promise<LocationOutcome>,
+): Promise<LocationOutcome> =>
+  new Promise((resolve) => {
+    const giveUp = (): void => resolve({ kind: 'noFix' });
+    const timer = setTimeout(giveUp, limitMs);
+    outcome.then(resolve, giveUp).finally(() => clearTimeout(timer));
   });
 
 export const createLocationService = (): LocationService => {
   let wasRefused = false;
 
   const isDenied = async (): Promise<boolean> => {
+    // While location is off, iOS reports a denial to every app.
+    if (!(await Location.hasServicesEnabledAsync())) return false;
     const { status, canAskAgain } =
       await Location.getForegroundPermissionsAsync();
     // Android also says "denied" once an "Only this time" has run out.
@@ -54,17 +60,16 @@ export const createLocationService = (): LocationService => {
   };
 
   const locate = async (): Promise<LocationOutcome> => {
-    // First, since iOS reports a denial to every app while location is off.
     if (!(await Location.hasServicesEnabledAsync())) {
       return { kind: 'switchedOff' };
     }
     const { status } = await Location.requestForegroundPermissionsAsync();
     wasRefused = status !== Location.PermissionStatus.GRANTED;
-    return wasRefused ? { kind: 'denied' } : takeFixInTime();
+    return wasRefused ? { kind: 'denied' } : within(FIX_TIMEOUT_MS, takeFix());
   };
 
   return {
     isDenied: () => isDenied().catch(() => false),
-    locate: () => locate().catch(() => ({ kind: 'noFix' })),
+    locate: () => within(PROMPT_AND_FIX_TIMEOUT_MS, locate()),
   };
 };

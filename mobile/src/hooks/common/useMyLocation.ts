@@ -2,7 +2,11 @@ import type { Place } from '@badator/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { onForegroundChange } from '@/services/deviceEvents';
+import {
+  allOf,
+  onBrowserEvent,
+  onForegroundChange,
+} from '@/services/deviceEvents';
 import { useServices } from '@/services/services';
 import { MY_LOCATION } from '@/utils/myLocation';
 import { showToast } from '@/utils/toast';
@@ -24,7 +28,11 @@ export const useMyLocation = (): MyLocation => {
   useEffect(() => {
     const readSetting = (): void => void location.isDenied().then(setDenied);
     readSetting();
-    return onForegroundChange(readSetting);
+    return allOf(
+      onForegroundChange(readSetting),
+      // A browser's site settings open over the page, without hiding it.
+      onBrowserEvent('focus', readSetting),
+    );
   }, [location]);
 
   const locate = useCallback(async () => {

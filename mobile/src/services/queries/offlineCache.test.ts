@@ -42,13 +42,19 @@ it.each([
   },
 );
 
-it('gives the newest board under either name', async () => {
-  const app = await openApp();
-  await answer(app, ['stop', { id: 's1' }], MARKET);
-  await answer(app, ['departures', { id: 's1' }], []);
-  await answer(app, ['departures', { code: '101' }], DEPARTURES);
-  expect(await afterRestart(['departures', { id: 's1' }])).toEqual(DEPARTURES);
-});
+it.each([0, -240_000])(
+  'gives the newest board under either name, with the clock moved by %i ms',
+  async (shift) => {
+    const app = await openApp();
+    await answer(app, ['stop', { id: 's1' }], MARKET);
+    await answer(app, ['departures', { id: 's1' }], []);
+    jest.setSystemTime(Date.now() + shift);
+    await answer(app, ['departures', { code: '101' }], DEPARTURES);
+    expect(await afterRestart(['departures', { id: 's1' }])).toEqual(
+      DEPARTURES,
+    );
+  },
+);
 
 it('never takes one stop’s code for another’s id', async () => {
   await answer(await openApp(), ['stop', { code: '101' }], MARKET);

@@ -6,8 +6,11 @@ import { onAnswer } from './onAnswer';
 const ABOUT_A_STOP = ['stop', 'departures'];
 
 const spreadNewest = (queryClient: QueryClient, keys: unknown[][]): void => {
-  const updatedAt = (key: unknown[]): number =>
-    queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
+  const updatedAt = (key: unknown[]): number => {
+    const time = queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
+    // An answer from before the device's clock was put back is not the newest.
+    return time > Date.now() ? 0 : time;
+  };
   const newest = keys.reduce((a, b) => (updatedAt(b) > updatedAt(a) ? b : a));
 
   for (const key of keys) {
