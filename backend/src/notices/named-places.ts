@@ -5,7 +5,7 @@ import { NONE, type Region } from '../timetable/timetable.types.js';
 /** The ids that a name typed by the owner stands for; none if it is unknown. */
 export type Lookup = (region: Region, name: string) => string[];
 
-const fold = (name: string): string =>
+const loosely = (name: string): string =>
   withoutLeadingZeros(name.toLowerCase().replace(/\s/g, ''));
 
 /** An id comes before a code, and either before a loose match. Lines may share a code. */
@@ -13,8 +13,8 @@ export const linesNamed: Lookup = ({ timetable: { lines } }, name) =>
   [
     lines.filter(({ id }) => id === name),
     lines.filter(({ code }) => code === name),
-    lines.filter(({ code }) => fold(code) === fold(name)),
-    lines.filter(({ id }) => fold(id) === fold(name)),
+    lines.filter(({ code }) => loosely(code) === loosely(name)),
+    lines.filter(({ id }) => loosely(id) === loosely(name)),
   ]
     .find((found) => found.length > 0)
     ?.map(({ id }) => id) ?? [];
@@ -25,9 +25,9 @@ export const stopsNamed: Lookup = (region, name) => {
     .map((ref) => findStop(region, ref))
     .find((found) => found !== NONE);
   if (stop !== undefined) return [stops[stop].id];
-  const folded = fold(name);
+  const wanted = loosely(name);
   const alike = stops.filter(({ id, code }) =>
-    [id, code ?? id].map(fold).includes(folded),
+    [id, code ?? id].map(loosely).includes(wanted),
   );
   return alike.length === 1 ? [alike[0].id] : [];
 };
