@@ -52,6 +52,8 @@ export const watchConnection = (
       probe();
     }),
     onForegroundChange((inForeground) => {
+      // The clock may have been put back meanwhile, making old answers look fresh.
+      void queryClient.invalidateQueries({ refetchType: 'none' });
       focusManager.setFocused(inForeground);
       probe();
     }),

@@ -9,7 +9,8 @@ const DEPARTURES =
   FORMAT_1['badator/cache/["departures",{"id":"s1"}]'].data.answer;
 
 const answer = async ({ queryClient }, queryKey, data) => {
-  await queryClient.fetchQuery({ queryKey, queryFn: () => data, staleTime: 0 });
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.fetchQuery({ queryKey, queryFn: () => data });
   await pass(1000);
 };
 const viewStop = (app, id, label = id) =>
