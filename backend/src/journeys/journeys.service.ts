@@ -1,0 +1,59 @@
+import {
+  isSamePlace,
+  type Journey,
+  type JourneyQuery,
+} from '@badator/contract';
+import { Injectable } from '@nestjs/common';
+
+import { ApiError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { forEachPaced } from '../common/pacer.js';
+import { RealtimeService } from '../realtime/realtime.service.js';
+import { Router } from '../routing/router.js';
+import { TimetableService } from '../timetable/timetable.service.js';
+import { askedTime } from './asked-time.js';
+
+const hasBus = ({ sections }: Journey): boolean =>
+  sections.some(({ type }) => type === 'bus');
+
+@Injectable()
+export class JourneysService {
+  private readonly router: () => Router;
+
+  constructor(
+    private readonly timetables: TimetableService,
+    private readonly realtime: RealtimeService,
+    private readonly clock: Clock,
+  ) {
+    this.router = timetables.derive((region) =>
+      Router.build(region, forEachPaced),
+    );
+  }
+
+  plan(query: JourneyQuery): Journey[] {
+    const { from, to } = query;
+    if (isSamePlace(from, to)) {
+      throw new ApiError('same_place', 'from and to are the same place.');
+    }
+    const { zone, firstDay, lastDay } = this.timetables.region.timetable;
+    const now = Math.floor(this.clock.now() / 1000);
+    const { time, arriveBy } = askedTime(query, zone, now);
+    const journeys = this.router().plan(
+      { from, to, time, arriveBy, now },
+      this.realtime.overlay(),
+    );
+
+    // From just outside its dates, a timetable's first buses or last night buses can be caught.
+    const day = zone.dayOf(time);
+    const published = day >= firstDay && day <= lastDay;
+    const reachesThatDay = (journey: Journey): boolean =>
+      hasBus(journey) && zone.dayOf(Date.parse(journey.arrival) / 1000) >= day;
+    if (!published && !journeys.some(reachesThatDay)) {
+      throw new ApiError(
+        'timetable_not_published',
+        'There is no timetable for that date.',
+      );
+    }
+    return journeys;
+  }
+}

@@ -1,0 +1,127 @@
+import type { Journey } from '@badator/contract';
+
+import { metresBetween } from '../common/geo.js';
+import { hasLongWait } from './changes.js';
+import { alightAtChosenStop, boardAtChosenStop } from './chosen-stops.js';
+import {
+  arrivesAt,
+  lastLegOf,
+  leavesAt,
+  transfersOf,
+  type Itinerary,
+} from './itinerary.js';
+import { writeItinerary, writeWalk, type Setting } from './journey-writer.js';
+import { stopOf } from './network/runs.js';
+import { Offers, type Offer } from './offers.js';
+import { FORWARD, inOrder, minuteOf, type Direction } from './search/labels.js';
+import type { Step } from './search/range-search.js';
+import { SAME_PLACE_METRES, walkSeconds } from './walking.js';
+
+const MAX_WALK_SEC = 20 * 60;
+
+/** Times are in the schedule's seconds. One of `earliest` and `latest` is the time asked for. */
+export interface Search extends Setting {
+  direction: Direction;
+  earliest: number;
+  latest: number;
+}
+
+const askedTime = ({ direction, earliest, latest }: Search): number =>
+  inOrder(direction, earliest, latest)[0];
+
+const inMinutes = (
+  direction: Direction,
+  leaves: number,
+  arrives: number,
+): Pick<Offer, 'setOut' | 'finish'> => {
+  const [setOut, finish] = inOrder(direction, leaves, arrives).map((time) =>
+    minuteOf(direction * time, direction),
+  );
+  return { setOut, finish };
+};
+
+/** When a walk the whole way would leave and arrive, if it is short enough. */
+const walkTimes = (search: Search): [number, number] | null => {
+  const { region, origin, destination, direction, earliest } = search;
+  const seconds = walkSeconds(metresBetween(origin.place, destination.place));
+  if (
+    seconds > MAX_WALK_SEC ||
+    region.barriers.separate(origin.place, destination.place)
+  ) {
+    return null;
+  }
+  const asked = askedTime(search);
+  const times = inOrder(direction, asked, asked + direction * seconds);
+  return times[0] >= earliest ? times : null;
+};
+
+/** Where one stop is in reach of both ends, the scans count a ride out and back as a journey. */
+const endsWhereItBegan = (
+  { region }: Search,
+  itinerary: Itinerary,
+): boolean => {
+  const { stops } = region.timetable;
+  const [first] = itinerary.legs;
+  const last = lastLegOf(itinerary);
+  const boarded = stops[stopOf(first.run, first.board)];
+  const alighted = stops[stopOf(last.run, last.alight)];
+  return (
+    metresBetween(boarded, alighted) <= SAME_PLACE_METRES &&
+    !region.barriers.separate(boarded, alighted)
+  );
+};
+
+const offerOf = (search: Search, found: Itinerary): Offer => {
+  const { region, origin, destination, direction, earliest, latest } = search;
+  const itinerary = alightAtChosenStop(
+    boardAtChosenStop(found, origin, earliest),
+    destination,
+    latest,
+  );
+  return {
+    ...inMinutes(direction, leavesAt(itinerary), arrivesAt(itinerary)),
+    transfers: transfersOf(itinerary),
+    longWait: hasLongWait(region.timetable.stops, itinerary),
+    itinerary,
+  };
+};
+
+/** Takes as many of a range search's `steps` as it needs, and returns the journeys to show. */
+export const chooseJourneys = (
+  search: Search,
+  steps: Iterable<Step>,
+): Journey[] => {
+  const { direction } = search;
+  const walk = walkTimes(search);
+  const offers = new Offers(
+    minuteOf(direction * askedTime(search), direction),
+    walk && {
+      ...inMinutes(direction, ...walk),
+      transfers: 0,
+      longWait: false,
+      itinerary: null,
+    },
+  );
+  for (const step of steps) {
+    for (const itinerary of step.found) {
+      if (!endsWhereItBegan(search, itinerary))
+        offers.add(offerOf(search, itinerary));
+    }
+    if (offers.areFinal(step)) break;
+  }
+  const picked = offers.pick();
+  // Going backward, they are already in order of departure, the latest first.
+  if (direction === FORWARD) picked.sort((a, b) => a.setOut - b.setOut);
+  return picked.map(({ itinerary, longWait, setOut, finish }) =>
+    itinerary
+      ? writeItinerary(search, itinerary, longWait)
+      : writeWalk(
+          search,
+          ...inOrder(
+            direction,
+            direction * setOut * 60,
+            direction * finish * 60,
+          ),
+        ),
+  );
+};

@@ -1,0 +1,79 @@
+import type { LiveRun } from '../../realtime/overlay.types.js';
+import type { Timetable, Trip } from '../../timetable/timetable.types.js';
+
+/** A stretch of time, in epoch seconds. Times within it count from `from`. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** One trip on one service day, placed in real time. */
+export interface Run {
+  trip: Trip;
+  day: number;
+  /** Seconds from the span's start. */
+  start: number;
+  /** By call, in seconds from `start`. */
+  arrivals: Int32Array;
+  departures: Int32Array;
+  access: Uint8Array;
+  live: LiveRun | null;
+}
+
+export const departureOf = (run: Run, call: number): number =>
+  run.start + run.departures[call];
+
+export const arrivalOf = (run: Run, call: number): number =>
+  run.start + run.arrivals[call];
+
+export const lastCallOf = (run: Run): number => run.arrivals.length - 1;
+
+export const endOf = (run: Run): number => arrivalOf(run, lastCallOf(run));
+
+export const stopOf = (run: Run, call: number): number =>
+  run.trip.pattern.stops[call];
+
+/** The timetable's runs that are on the road during `span`, of whichever service day. */
+export const scheduledRuns = (timetable: Timetable, span: Span): Run[] => {
+  const { zone } = timetable;
+  const runs: Run[] = [];
+  // A clock change moves a service day's origin off midnight, hence the spare days.
+  const firstDay = zone.dayOf(span.from - timetable.latestTime) - 1;
+  const lastDay = zone.dayOf(span.to) + 1;
+
+  for (let day = firstDay; day <= lastDay; day++) {
+    const running = timetable.servicesOn(day);
+    const origin = (zone.originOf(day) - span.from) | 0;
+    for (const { trips, access } of timetable.patterns) {
+      for (const trip of trips) {
+        if (!running[trip.service]) continue;
+        const { arrivals, departures } = trip;
+        const start = origin + trip.start;
+        const run = {
+          trip,
+          day,
+          start,
+          arrivals,
+          departures,
+          access,
+          live: null,
+        };
+        if (endOf(run) >= 0 && start <= span.to - span.from) runs.push(run);
+      }
+    }
+  }
+  return runs;
+};
+
+export const predictedRun = (live: LiveRun, span: Span): Run => {
+  const first = live.departures[0];
+  return {
+    trip: live.trip,
+    day: live.day,
+    start: (first - span.from) | 0,
+    arrivals: new Int32Array(live.arrivals.map((time) => time - first)),
+    departures: new Int32Array(live.departures.map((time) => time - first)),
+    access: live.access,
+    live,
+  };
+};
