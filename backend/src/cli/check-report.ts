@@ -45,7 +45,7 @@ export const findingsIn = ({
   stopPlaces,
   report,
 }: Region): Findings => ({
-  'Causes of skipped data': report.describe(),
+  'Problems in the data': report.describe(),
   'Stops with no town': stopPlaces.filter(({ town }) => !town).map(nameStop),
   'Stops with no code of their own': stopPlaces
     .filter(({ code }) => !code)

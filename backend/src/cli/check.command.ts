@@ -5,6 +5,7 @@ import {
   readSettings,
   type DataSettings,
 } from '../config/settings.js';
+import { checkNoticesFile } from '../notices/notices-file.js';
 import { loadRegion } from '../timetable/load-region.js';
 import { findingsIn, listFindings, summaryOf } from './check-report.js';
 import { inertText } from './inert-text.js';
@@ -15,6 +16,15 @@ const check = async (settings: DataSettings, limit: number): Promise<void> => {
   const region = await loadRegion(settings);
   const today = region.timetable.zone.dayOf(Date.now() / 1000);
   const findings = findingsIn(region);
+  if (settings.NOTICES_FILE) {
+    const { problems, unknown } = await checkNoticesFile(
+      settings.NOTICES_FILE,
+      region,
+    );
+    findings['Unknown lines and stops in notices'] = unknown;
+    findings['Notices that cannot be read'] = problems;
+    if (problems.length > 0) process.exitCode = 1;
+  }
   const lines = [...summaryOf(region, today), ...listFindings(findings, limit)];
   console.log(inertText(lines.join('\n')));
 };

@@ -36,6 +36,21 @@ const indexWordsOf = (text: string): string[] => {
   });
 };
 
+/** Negative when the item lacks a word that it needs. */
+const totalCost = (
+  terms: readonly Term[],
+  costs: readonly Uint8Array[],
+  position: number,
+): number => {
+  let total = 0;
+  for (let at = 0; at < terms.length; at++) {
+    const cost = costs[at][position];
+    if (cost === NO_MATCH && !terms[at].optional) return -1;
+    total += cost === NO_MATCH ? COST.absent : cost;
+  }
+  return total;
+};
+
 /** Finds the items that hold all of a query's words, in any order. */
 export class WordIndex<T> {
   private constructor(
@@ -86,13 +101,8 @@ export class WordIndex<T> {
     for (let position = 0; position < leading.length; position++) {
       if (leading[position] === NO_MATCH || (byName && !named[position]))
         continue;
-      let total = 0;
-      for (let at = 0; at < terms.length; at++) {
-        const cost = costs[at][position];
-        if (cost !== NO_MATCH) total += cost;
-        else total += terms[at].optional ? COST.absent : Infinity;
-      }
-      if (total === Infinity) continue;
+      const total = totalCost(terms, costs, position);
+      if (total < 0) continue;
       const group = (groups[total] ??= []);
       if (group.length < limit) group.push(this.items[position]);
     }

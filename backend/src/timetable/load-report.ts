@@ -18,8 +18,9 @@ interface Problem {
 }
 
 const describeProblem = ({ file, cause, count, examples }: Problem): string => {
-  const more = count > examples.length ? ['…'] : [];
-  return `${file}: ${count} × ${cause} (${[...examples, ...more].join(', ')})`;
+  const more = count > examples.length ? ', …' : '';
+  const where = examples.length > 0 ? ` (${examples.join(', ')}${more})` : '';
+  return `${file}: ${count} × ${cause}${where}`;
 };
 
 /** What a load had to leave out, and why. */
@@ -43,10 +44,11 @@ export class LoadReport {
     return this.problems.map(describeProblem);
   }
 
-  /** A file of which everything was skipped is a broken file, not an empty one. */
-  refuseIfNothingKept(file: string, kept: number): void {
+  /** A file that gave nothing is reported if it is empty, and refused if all of it was skipped. */
+  checkKept(file: string, kept: number): void {
+    if (kept > 0) return;
     const problems = this.problems.filter((problem) => problem.file === file);
-    if (kept > 0 || problems.length === 0) return;
+    if (problems.length === 0) return this.add({ file }, 'the file is empty');
     const lines = [
       `Nothing in ${file} can be used`,
       ...problems.map(describeProblem),

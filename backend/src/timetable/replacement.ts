@@ -27,6 +27,10 @@ export const objectionTo = (
   if (lastDay < today && today <= current.timetable.lastDay) {
     return `The new timetable ended on ${isoDate(lastDay)}`;
   }
+  if (next.towns.size === 0 && current.towns.size > 0)
+    return 'The new TOWNS_FILE is empty';
+  if (next.streets.length === 0 && current.streets.length > 0)
+    return 'The new ADDRESSES_FILE is empty';
   const cutOff = unfinishedFiles(current, next);
   if (cutOff.length > 0 && next.report.count > current.report.count) {
     return `The new timetable looks incomplete: ${cutOff.join(', ')} is cut off or missing`;

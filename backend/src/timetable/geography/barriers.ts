@@ -47,6 +47,6 @@ export const readBarriers = async (
       path.slice(1).map((to, at): Segment => [pointOf(path[at]), pointOf(to)]),
     );
   });
-  report.refuseIfNothingKept(file.name, segments.length);
+  report.checkKept(file.name, segments.length);
   return segments.length > 0 ? indexSegments(segments) : NO_BARRIERS;
 };

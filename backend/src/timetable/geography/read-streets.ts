@@ -89,6 +89,6 @@ export const readStreets = async (
     street.lats.push(point.lat);
     street.lons.push(point.lon);
   });
-  report.refuseIfNothingKept(file.name, streets.size);
+  report.checkKept(file.name, streets.size);
   return mapPaced(streets.values(), (street) => locate(street, towns));
 };

@@ -114,6 +114,6 @@ export const readTownShapes = async (
     town.areas.push(...part.areas);
     town.centre ??= part.centre;
   });
-  report.refuseIfNothingKept(file.name, byName.size);
+  report.checkKept(file.name, byName.size);
   return [...byName.values()].flat();
 };
