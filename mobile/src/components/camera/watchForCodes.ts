@@ -8,7 +8,7 @@ interface Watch {
   onPayload: (payload: string) => void;
 }
 
-/** The square in the middle of the picture, which is what the viewfinder shows. */
+/** The square in the middle of the picture, where the viewfinder has its frame. */
 const middleOf = (
   video: HTMLVideoElement,
   context: CanvasRenderingContext2D,
