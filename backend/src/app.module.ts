@@ -3,6 +3,7 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HttpModule } from './http/http.module.js';
+import { JourneysModule } from './journeys/journeys.module.js';
 import { LinesModule } from './lines/lines.module.js';
 import { NetworkModule } from './network/network.module.js';
 import { NoticesModule } from './notices/notices.module.js';
@@ -24,6 +25,7 @@ import { WebModule } from './web/web.module.js';
     PlacesModule,
     LinesModule,
     StopsModule,
+    JourneysModule,
     NoticesModule,
     FeedbackModule,
     PrivacyModule,

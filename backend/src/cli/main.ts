@@ -3,10 +3,12 @@ import { InputError } from '../common/errors.js';
 import { loadEnvFile } from '../config/env-file.js';
 import { checkCommand } from './check.command.js';
 import { feedbackCommand } from './feedback.command.js';
+import { stickersCommand } from './stickers.command.js';
 
 const program = new Command('npm run owner --')
   .description("The network owner's tools. They take the server's settings.")
   .addCommand(checkCommand())
+  .addCommand(stickersCommand())
   .addCommand(feedbackCommand());
 
 try {

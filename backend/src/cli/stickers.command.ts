@@ -8,7 +8,7 @@ import { readOwnerFile } from '../config/owner-file.js';
 import { listOf } from '../config/setting-rules.js';
 import { DATA_SETTINGS, readSettings } from '../config/settings.js';
 import { loadRegion } from '../timetable/load-region.js';
-import { inertText } from './feedback/inert-text.js';
+import { inertText } from './inert-text.js';
 import { chooseStops } from './stickers/choose-stops.js';
 import {
   PAPERS,

@@ -1,5 +1,5 @@
+import { parse } from 'dotenv';
 import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { tempFile } from '../../../test/support/temp-file.js';
 import { loadEnvFile } from './env-file.js';
@@ -13,7 +13,7 @@ describe('the .env file', () => {
       env,
       tempFile(
         '.env',
-        '\uFEFFHOST=::\r\n# A note\r\nPORT=1\r\nTOWNS_FILE=towns.json\r\n',
+        '\uFEFF# A note\r\n \r\nHOST=::\r\nPORT=1\r\nTOWNS_FILE=towns.json\r\n',
       ),
     );
     expect(env).toEqual({ HOST: '::', PORT: '443', TOWNS_FILE: '' });
@@ -21,7 +21,7 @@ describe('the .env file', () => {
 
   it('has an example that shows every setting', () => {
     const example = readFileSync(`${ENV_FILE}.example`, 'utf8');
-    const names = Object.keys(parseEnv(example.replace(/^#(?=\w+=)/gm, '')));
+    const names = Object.keys(parse(example.replace(/^#(?=\w+=)/gm, '')));
     expect(names.sort()).toEqual(Object.keys(new Settings()).sort());
   });
 });

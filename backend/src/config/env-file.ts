@@ -1,5 +1,5 @@
+import { parse } from 'dotenv';
 import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 import { decodeText } from '../common/text.js';
 import { ENV_FILE } from './project-files.js';
 
@@ -9,6 +9,6 @@ import { ENV_FILE } from './project-files.js';
  */
 export const loadEnvFile = (env = process.env, path = ENV_FILE): void => {
   if (!existsSync(path)) return;
-  const lines = parseEnv(decodeText(readFileSync(path), path));
+  const lines = parse(decodeText(readFileSync(path), path));
   for (const [name, value] of Object.entries(lines)) env[name] ??= value;
 };
