@@ -3,7 +3,7 @@ import 'reflect-metadata';
 import { KeyObject, X509Certificate } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { isIP } from 'node:net';
+import { BlockList, isIP } from 'node:net';
 import { join } from 'node:path';
 
 import { DAY_MS } from '@badator/contract';
@@ -25,17 +25,23 @@ export interface CertificateFiles {
   keyFile: string;
 }
 
-export const PRIVATE_NETWORKS = [
-  '10.0.0.0/8',
-  '172.16.0.0/12',
-  '192.168.0.0/16',
-];
+const PRIVATE_NETWORKS = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16'];
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const AUTHORITY_DAYS = 3650;
 const SERVER_DAYS = 90;
 const USER_ONLY = { mode: 0o600 };
+
+/** Whether the authority may vouch for this IPv4 address on a local network. */
+export const isPrivateAddress = (address: string): boolean => {
+  const networks = new BlockList();
+  for (const network of PRIVATE_NETWORKS) {
+    const [base, bits] = network.split('/');
+    networks.addSubnet(base, Number(bits));
+  }
+  return networks.check(address);
+};
 
 const newKeys = (): Promise<CryptoKeyPair> =>
   crypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
