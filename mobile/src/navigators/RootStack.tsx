@@ -14,7 +14,9 @@ import { LinesScreen } from '@/screens/lines/LinesScreen';
 import { NoticeDetailScreen } from '@/screens/notices/NoticeDetailScreen';
 import { PlannerScreen } from '@/screens/plan/PlannerScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
+import { StopSearchScreen } from '@/screens/scan/StopSearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { StopDetailScreen } from '@/screens/stop/StopDetailScreen';
 import { typeScale, usePalette, useTextScale } from '@/theme';
 import type { StackParams } from '@/types/navigation';
 
@@ -59,6 +61,8 @@ export const RootStack = (): ReactElement => {
       <Stack.Screen name="Planner" component={PlannerScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="JourneyDetail" component={JourneyDetailScreen} />
+      <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="StopSearch" component={StopSearchScreen} />
       <Stack.Screen name="LineDetail" component={LineDetailScreen} />
       <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
       <Stack.Screen name="Lines" component={LinesScreen} />

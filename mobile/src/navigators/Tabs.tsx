@@ -10,6 +10,7 @@ import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LanguageScreen } from '@/screens/language/LanguageScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { NoticesScreen } from '@/screens/notices/NoticesScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { useStoreSelector } from '@/store/hooks';
 import { corner, makeStyles, space } from '@/theme';
 import type { TabParams } from '@/types/navigation';
@@ -69,6 +70,7 @@ export const Tabs = (): ReactElement => {
       })}
     >
       <Tab.Screen name="Plan" component={HomeScreen} />
+      <Tab.Screen name="Scan" component={ScanScreen} />
       <Tab.Screen name="Notices" component={NoticesScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -10,5 +10,7 @@ export { more } from './more';
 export { notices } from './notices';
 export { plan } from './plan';
 export { privacy } from './privacy';
+export { scan } from './scan';
 export { settings } from './settings';
+export { stop } from './stop';
 export { time } from './time';
