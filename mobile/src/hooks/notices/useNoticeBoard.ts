@@ -1,4 +1,4 @@
-import { isActive, type Notice } from '@badator/contract';
+import { hasExpired, isActive, type Notice } from '@badator/contract';
 import { useMemo } from 'react';
 
 import { useOnline } from '@/hooks/common/useOnline';
@@ -26,7 +26,9 @@ export const useNoticeBoard = (): NoticeBoard => {
   const lists = useMemo(() => {
     const notices = query.data ?? [];
     const active = notices.filter((notice) => isActive(notice, now));
-    const upcoming = notices.filter((notice) => !isActive(notice, now));
+    const upcoming = notices.filter(
+      (notice) => !isActive(notice, now) && !hasExpired(notice, now),
+    );
     return { active, all: [...active, ...upcoming] };
   }, [query.data, now]);
 

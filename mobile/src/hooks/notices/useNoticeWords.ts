@@ -26,20 +26,20 @@ export const useNoticeWords = (notice: Notice, now: number): NoticeWords => {
   const language = useLanguage();
   const { clock, date, dateTime } = useNetworkTime();
 
-  const start = (time: string): string =>
-    clock(time) === '00:00' ? date(time) : dateTime(time);
-
-  // One that ends at midnight holds through the day before, not the day after.
-  const end = (time: string): string => {
-    const lastMoment = Date.parse(time) - 1;
-    return clock(lastMoment) === '23:59' ? date(lastMoment) : dateTime(time);
-  };
-
   const describe = ({ validFrom, validTo }: Period): string => {
-    const from = start(validFrom);
+    const fromMidnight = clock(validFrom) === '00:00';
+    const from = fromMidnight ? date(validFrom) : dateTime(validFrom);
     if (!validTo) return t('since', { from });
-    const to = end(validTo);
-    return from === to ? from : t('between', { from, to });
+
+    // One that ends at midnight holds through the day before, not the day after.
+    const lastMoment = Date.parse(validTo) - 1;
+    const toMidnight = clock(lastMoment) === '23:59';
+    if (date(validFrom) !== date(lastMoment)) {
+      return `${from} – ${toMidnight ? date(lastMoment) : dateTime(validTo)}`;
+    }
+    return fromMidnight && toMidnight
+      ? from
+      : `${dateTime(validFrom)} – ${clock(validTo)}`;
   };
 
   return {
