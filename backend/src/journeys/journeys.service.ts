@@ -46,9 +46,7 @@ export class JourneysService {
     // From just outside its dates, a timetable's first buses or last night buses can be caught.
     const day = zone.dayOf(time);
     const published = day >= firstDay && day <= lastDay;
-    const reachesThatDay = (journey: Journey): boolean =>
-      hasBus(journey) && zone.dayOf(Date.parse(journey.arrival) / 1000) >= day;
-    if (!published && !journeys.some(reachesThatDay)) {
+    if (!published && (arriveBy || !journeys.some(hasBus))) {
       throw new ApiError(
         'timetable_not_published',
         'There is no timetable for that date.',

@@ -53,6 +53,11 @@ describe('which journeys are offered', () => {
     },
   );
 
+  it('gives one result for a bus that makes the journey twice', async () => {
+    const feed = new FeedBuilder().trip('A 08:00, Z 08:10, A 08:20, Z 08:30');
+    expect(await fromSeven(feed)).toEqual(['08:00 A>Z (T1) 08:10']);
+  });
+
   it('never rides out and back between two walks', async () => {
     const feed = new FeedBuilder()
       .stop('M', 0)

@@ -24,6 +24,7 @@ export interface Search extends Setting {
   direction: Direction;
   earliest: number;
   latest: number;
+  steps: Iterable<Step>;
 }
 
 const askedTime = ({ direction, earliest, latest }: Search): number =>
@@ -86,12 +87,9 @@ const offerOf = (search: Search, found: Itinerary): Offer => {
   };
 };
 
-/** Takes as many of a range search's `steps` as it needs, and returns the journeys to show. */
-export const chooseJourneys = (
-  search: Search,
-  steps: Iterable<Step>,
-): Journey[] => {
-  const { direction } = search;
+/** Takes as many of the search's steps as it needs, and returns the journeys to show. */
+export const chooseJourneys = (search: Search): Journey[] => {
+  const { direction, steps } = search;
   const walk = walkTimes(search);
   const offers = new Offers(
     minuteOf(direction * askedTime(search), direction),

@@ -2,7 +2,7 @@ import type { Journey, Place } from '@badator/contract';
 
 import type { LiveOverlay } from '../realtime/overlay.types.js';
 import type { Region } from '../timetable/timetable.types.js';
-import { chooseJourneys } from './choose-journeys.js';
+import { chooseJourneys, type Search } from './choose-journeys.js';
 import { resolveEnd, type End } from './ends.js';
 import {
   buildChangeGraph,
@@ -45,10 +45,15 @@ export class Router {
     this.backward = new RangeSearch(graph, timetable.stops, BACKWARD);
   }
 
-  plan(
+  plan(request: RouteRequest, overlay: LiveOverlay): Journey[] {
+    return chooseJourneys(this.search(request, overlay));
+  }
+
+  /** Its steps are worked out as they are read, and must be read before the next search. */
+  search(
     { from, to, time, arriveBy, now }: RouteRequest,
     overlay: LiveOverlay,
-  ): Journey[] {
+  ): Search {
     const { region } = this;
     const origin = resolveEnd(region, from, to, 'from');
     const destination = resolveEnd(region, to, from, 'to');
@@ -64,16 +69,23 @@ export class Router {
       farthest - epoch,
     );
 
-    return chooseJourneys(
-      { region, epoch, origin, destination, direction, earliest, latest },
-      (arriveBy ? this.backward : this.forward).steps({
-        schedule,
-        origin: this.gatesOf(origin),
-        destination: this.gatesOf(destination),
-        start: Math.imul(direction, time - epoch),
-        limit: Math.imul(direction, farthest - epoch),
-      }),
-    );
+    const steps = (arriveBy ? this.backward : this.forward).steps({
+      schedule,
+      origin: this.gatesOf(origin),
+      destination: this.gatesOf(destination),
+      start: Math.imul(direction, time - epoch),
+      limit: Math.imul(direction, farthest - epoch),
+    });
+    return {
+      region,
+      epoch,
+      origin,
+      destination,
+      direction,
+      earliest,
+      latest,
+      steps,
+    };
   }
 
   private gatesOf({ stops }: End): Gate[] {

@@ -2,6 +2,7 @@ import type { LiveOverlay } from '../../realtime/overlay.types.js';
 import type { Timetable } from '../../timetable/timetable.types.js';
 import { packAdjacency, type Adjacency } from './adjacency.js';
 import { groupBy } from './group-by.js';
+import { placeLinks, type LaneLinks } from './lane-links.js';
 import { buildLanes, laneOf, type Lane } from './lanes.js';
 import type { Nodes } from './nodes.js';
 import { linkRuns, type RunLink } from './run-links.js';
@@ -13,61 +14,14 @@ import {
   type Span,
 } from './runs.js';
 
-/** A run that becomes, or comes from, another with its riders on board. */
-export interface LinkedRun {
-  id: number;
-  lane: number;
-  /** Its place in the lane. */
-  rank: number;
-  next: LinkedRun[];
-  previous: LinkedRun[];
-}
-
 /** All the buses of a span of time, laid out for scanning. */
-export interface Schedule {
+export interface Schedule extends LaneLinks {
   span: Span;
   lanes: readonly Lane[];
   /** By node: each lane that calls there, and at which call. */
   calls: Adjacency;
   links: readonly RunLink[];
-  /** By lane and rank; a lane without links has an empty list. */
-  linked: readonly (readonly (LinkedRun | undefined)[])[];
-  linkedCount: number;
 }
-
-const placeLinks = (
-  lanes: readonly Lane[],
-  links: readonly RunLink[],
-): Pick<Schedule, 'linked' | 'linkedCount'> => {
-  const rideable = links.filter(
-    ({ from, to }) => endOf(from) <= to.start && from.start < to.start,
-  );
-  const wanted = new Set(rideable.flatMap(({ from, to }) => [from, to]));
-  const placed = new Map<Run, LinkedRun>();
-  const linked = lanes.map(({ runs }, lane) =>
-    wanted.size > 0 && runs.some((run) => wanted.has(run))
-      ? runs.map((run, rank) => {
-          if (!wanted.has(run)) return undefined;
-          placed.set(run, {
-            id: placed.size,
-            lane,
-            rank,
-            next: [],
-            previous: [],
-          });
-          return placed.get(run);
-        })
-      : [],
-  );
-  for (const link of rideable) {
-    const from = placed.get(link.from);
-    const to = placed.get(link.to);
-    if (!from || !to) continue;
-    from.next.push(to);
-    to.previous.push(from);
-  }
-  return { linked, linkedCount: placed.size };
-};
 
 const assemble = (
   span: Span,

@@ -1,6 +1,7 @@
 import type { ChangeGraph } from '../network/change-graph.js';
+import type { LinkedRun } from '../network/lane-links.js';
 import type { Run } from '../network/runs.js';
-import type { LinkedRun, Schedule } from '../network/schedule.js';
+import type { Schedule } from '../network/schedule.js';
 import { catchEarlier, firstToSetOut } from './catch-run.js';
 import {
   FORWARD,
