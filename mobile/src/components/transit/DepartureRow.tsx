@@ -17,11 +17,13 @@ const MAX_FIGURE_SCALE = 1.5;
 interface Props extends Omit<BoardRow, 'key'> {
   /** For inside a card that is itself pressed: smaller, with no padding and no press of its own. */
   compact?: boolean;
+  /** For under a heading that names the line and marks its incident. */
+  hideLine?: boolean;
 }
 
 /** One bus on a board. A screen reader hears it as one sentence, and pressing it opens the line. */
 export const DepartureRow = memo(
-  ({ departure, minutes, compact }: Props): ReactElement => {
+  ({ departure, minutes, compact, hideLine }: Props): ReactElement => {
     const navigation = useNavigation();
     const palette = usePalette();
     const { isHuge } = useTextScale();
@@ -39,11 +41,13 @@ export const DepartureRow = memo(
     const content = (
       <>
         <View style={styles.main}>
-          <LineBadge
-            code={departure.lineCode}
-            colour={greyed ? palette.mutedTint : colour}
-            textColour={greyed ? palette.muted : textColour}
-          />
+          {!hideLine && (
+            <LineBadge
+              code={departure.lineCode}
+              colour={greyed ? palette.mutedTint : colour}
+              textColour={greyed ? palette.muted : textColour}
+            />
+          )}
           {!isHuge && direction}
           <AppText
             variant={compact ? 'heading' : 'display'}
@@ -67,7 +71,7 @@ export const DepartureRow = memo(
         {isHuge && direction}
         <View style={[styles.below, !isHuge && styles.toTheRight]}>
           <View style={styles.mark}>
-            <IncidentMark lineId={lineId} />
+            {!hideLine && <IncidentMark lineId={lineId} />}
           </View>
           <DepartureFacts words={words} cancelled={cancelled} />
         </View>

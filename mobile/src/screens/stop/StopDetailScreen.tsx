@@ -1,4 +1,3 @@
-import type { StopRef } from '@badator/contract';
 import type { ReactElement } from 'react';
 
 import { StopNotices } from '@/components/notices/StopNotices';
@@ -7,29 +6,27 @@ import { FailurePanel } from '@/components/ui/FailurePanel';
 import { Page } from '@/components/ui/Page';
 import { useStopDetail } from '@/hooks/stop/useStopDetail';
 import { FindByName } from '@/screens/scan/FindByName';
-import { RequestFailure } from '@/services/backend/failure';
 import type { ScreenProps } from '@/types/navigation';
 
 import { Board } from './Board';
 import { StopHeading } from './StopHeading';
 import { StopLines } from './StopLines';
 
-interface NoStopProps {
-  error: RequestFailure;
-  onRetry?: () => unknown;
-}
+export const StopDetailScreen = ({
+  route: { params },
+}: ScreenProps<'StopDetail'>): ReactElement => {
+  const { stop, departures, failure, refresh } = useStopDetail(
+    'stopId' in params ? { id: params.stopId } : { code: params.code },
+  );
 
-const NoStop = ({ error, onRetry }: NoStopProps): ReactElement => (
-  <Page top={<OfflineBar />}>
-    <FailurePanel error={error} onRetry={onRetry} />
-    {error.kind === 'stop_not_found' && <FindByName />}
-  </Page>
-);
-
-const Stop = ({ stopRef }: { stopRef: StopRef }): ReactElement => {
-  const { stop, departures, failure, refresh } = useStopDetail(stopRef);
-  if (failure) return <NoStop error={failure} onRetry={refresh} />;
-
+  if (failure) {
+    return (
+      <Page top={<OfflineBar />}>
+        <FailurePanel error={failure} onRetry={refresh} />
+        {failure.kind === 'stop_not_found' && <FindByName />}
+      </Page>
+    );
+  }
   return (
     <Page
       top={<OfflineBar updatedAt={departures.dataUpdatedAt} />}
@@ -42,16 +39,4 @@ const Stop = ({ stopRef }: { stopRef: StopRef }): ReactElement => {
       {stop && <StopLines stop={stop} />}
     </Page>
   );
-};
-
-export const StopDetailScreen = ({
-  route,
-}: ScreenProps<'StopDetail'>): ReactElement => {
-  // An address typed into a browser can lack both.
-  const { stopId, code }: { stopId?: string; code?: string } = {
-    ...route.params,
-  };
-  if (stopId) return <Stop key={stopId} stopRef={{ id: stopId }} />;
-  if (code) return <Stop key={code} stopRef={{ code }} />;
-  return <NoStop error={new RequestFailure('stop_not_found')} />;
 };
