@@ -24,6 +24,9 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       #announcements {
         clip-path: inset(50%);
         position: fixed;

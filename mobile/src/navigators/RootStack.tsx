@@ -43,7 +43,6 @@ export const RootStack = (): ReactElement => {
           fontSize: typeScale.heading.fontSize * scale,
         },
         headerTintColor: palette.primary,
-        headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
         // The navigator's own arrow in a browser is small, and named in English.
         ...(Platform.OS === 'web' && {

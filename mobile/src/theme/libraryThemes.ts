@@ -59,7 +59,7 @@ export const navigationThemeOf = (palette: Palette): Theme => ({
   colors: {
     primary: palette.primary,
     background: palette.ground,
-    card: palette.ground,
+    card: palette.card,
     text: palette.ink,
     border: palette.hairline,
     notification: palette.incident,

@@ -1,7 +1,6 @@
 import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
 import { AtkinsonHyperlegibleNext_600SemiBold } from '@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold';
 import { AtkinsonHyperlegibleNext_800ExtraBold } from '@expo-google-fonts/atkinson-hyperlegible-next/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 import { typeface } from './tokens';
@@ -12,7 +11,6 @@ export const useTypefaces = (): boolean => {
     [typeface.regular]: AtkinsonHyperlegibleNext_400Regular,
     [typeface.semibold]: AtkinsonHyperlegibleNext_600SemiBold,
     [typeface.heavy]: AtkinsonHyperlegibleNext_800ExtraBold,
-    ...Ionicons.font,
   });
   return loaded || error !== null;
 };

@@ -18,7 +18,9 @@ export const JourneyEnds = (ends: Record<End, Place>): ReactElement => {
       {ENDS.map((end) => (
         <View key={end} style={styles.end}>
           <Icon name={END_ICONS[end]} size={16} tone="primary" />
-          <AppText variant="strong">{fullName(ends[end])}</AppText>
+          <AppText variant="strong" maxScale={1.4}>
+            {fullName(ends[end])}
+          </AppText>
         </View>
       ))}
     </View>

@@ -9,6 +9,8 @@ import {
   type Tone,
 } from '@/theme';
 
+import { breakable } from './breakable';
+
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -23,6 +25,7 @@ export const AppText = ({
   centred,
   maxScale = Infinity,
   style,
+  children,
   ...rest
 }: Props): ReactElement => {
   const palette = usePalette();
@@ -44,11 +47,13 @@ export const AppText = ({
         },
         style,
       ]}
-    />
+    >
+      {breakable(children)}
+    </Text>
   );
 };
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
 });

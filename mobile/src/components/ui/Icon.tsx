@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette, useTextScale, type Tone } from '@/theme';
 
@@ -23,21 +23,19 @@ export const Icon = ({
   label,
 }: Props): ReactElement => {
   const palette = usePalette();
-  const scale = Math.min(useTextScale().total, MAX_SCALE);
-  const glyph = (
-    <Ionicons
-      aria-hidden
-      name={name}
-      size={size * scale}
-      color={palette[tone]}
-    />
-  );
+  const side = size * Math.min(useTextScale().total, MAX_SCALE);
 
-  return label ? (
-    <View accessible role="img" aria-label={label}>
-      {glyph}
+  // The box keeps the icon's room while its font is still loading.
+  return (
+    <View
+      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
+      style={[styles.box, { height: side, width: side }]}
+    >
+      <Ionicons aria-hidden name={name} size={side} color={palette[tone]} />
     </View>
-  ) : (
-    glyph
   );
 };
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

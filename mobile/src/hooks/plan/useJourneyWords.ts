@@ -8,6 +8,7 @@ import { useIncidentLines } from '@/hooks/notices/useIncidentLines';
 import { joinFacts } from '@/utils/joinFacts';
 import {
   busesOf,
+  hasBus,
   longestWait,
   minutesToLeave,
   wholeMinutes,
@@ -32,6 +33,8 @@ export interface JourneyWords {
   /** Transfers and walking. */
   effort: string;
   firstBus: string | null;
+  /** The first of `remarks`, from an hour before a journey by bus. */
+  countdown: Remark | false;
   remarks: Remark[];
   /** All of the above, in full words. */
   spoken: string;
@@ -42,7 +45,7 @@ const useCountdown = (journey: Journey): Remark | false => {
   const count = minutesToLeave(journey, useServerNow(JOURNEY_TICK_MS));
   const icon = 'time-outline';
 
-  if (count >= COUNTDOWN_MINUTES) return false;
+  if (!hasBus(journey) || count >= COUNTDOWN_MINUTES) return false;
   if (count < 0) return { icon, label: t('gone') };
   if (count === 0) return { icon, tone: 'primary', label: t('leavesNow') };
   return {
@@ -53,16 +56,14 @@ const useCountdown = (journey: Journey): Remark | false => {
   };
 };
 
-const useRemarks = (journey: Journey, foundAt: number): Remark[] => {
+const useRemarks = (journey: Journey, foundAt: number): (Remark | false)[] => {
   const { t } = useTranslation('journey');
-  const countdown = useCountdown(journey);
   const buses = busesOf(journey);
   const isLive = buses.some(({ realtime }) => realtime);
   const source = useSourcePill(isLive, foundAt);
   const wait = { count: longestWait(journey) };
 
-  const remarks: (Remark | false)[] = [
-    buses.length > 0 && countdown,
+  return [
     isLive && source,
     buses.some(({ staysOnBoard }) => staysOnBoard) && {
       icon: 'link',
@@ -75,7 +76,6 @@ const useRemarks = (journey: Journey, foundAt: number): Remark[] => {
       spoken: t('spoken.longWait', wait),
     },
   ];
-  return remarks.flatMap((remark) => remark || []);
 };
 
 export const useJourneyWords = (
@@ -85,11 +85,14 @@ export const useJourneyWords = (
   const { t } = useTranslation('journey');
   const time = useNetworkTime();
   const incidentLines = useIncidentLines();
-  const remarks = useRemarks(journey, foundAt);
+  const countdown = useCountdown(journey);
+  const remarks = [countdown, ...useRemarks(journey, foundAt)].flatMap(
+    (remark) => remark || [],
+  );
 
-  const { departure, arrival, sections } = journey;
+  const { departure, arrival } = journey;
   const buses = busesOf(journey);
-  const isWalk = sections.length === 1 && buses.length === 0;
+  const isWalk = !hasBus(journey);
   const duration = { count: wholeMinutes(journey.durationSec) };
   const walking = { count: wholeMinutes(journey.walkSec) };
   const transfers =
@@ -133,6 +136,7 @@ export const useJourneyWords = (
       ? t('walkOnly')
       : joinFacts([transfers, t('walking', walking)]),
     firstBus,
+    countdown,
     remarks,
     spoken: joinFacts(spoken, '. '),
   };

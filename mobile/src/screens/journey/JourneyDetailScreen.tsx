@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { JourneyEnds } from '@/components/places/JourneyEnds';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
+import { Pill } from '@/components/ui/Pill';
 import { useIsFresh } from '@/hooks/plan/useFreshness';
 import { useJourneyWords } from '@/hooks/plan/useJourneyWords';
 import { useOpenedJourney } from '@/hooks/plan/useOpenedJourney';
@@ -18,26 +18,19 @@ import { hasBus, longestWait } from '@/utils/journeyFacts';
 import { JourneyTimes } from './JourneyTimes';
 import { Timeline } from './timeline/Timeline';
 
-const JourneyDetail = ({
-  from,
-  to,
-  journey,
-  foundAt,
-}: OpenedJourney): ReactElement => {
+const JourneyDetail = ({ journey, foundAt }: OpenedJourney): ReactElement => {
   const { t } = useTranslation('journey');
   const words = useJourneyWords(journey, foundAt);
   const isFresh = useIsFresh(foundAt);
 
   return (
     <Page>
-      <Card>
-        <View style={styles.summary}>
-          <JourneyTimes words={words} />
-          <AppText variant="label" tone="muted">
-            {words.effort}
-          </AppText>
-        </View>
-        <JourneyEnds from={from} to={to} />
+      <Card style={styles.summary}>
+        <JourneyTimes words={words} />
+        <AppText variant="label" tone="muted">
+          {words.effort}
+        </AppText>
+        {words.countdown && <Pill {...words.countdown} />}
       </Card>
       {journey.longWait && (
         <Banner

@@ -56,7 +56,7 @@ export const LanguageScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  welcome: { flexGrow: 1, justifyContent: 'flex-end', padding: space.xl },
+  welcome: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
   name: { gap: space.xs, marginTop: space.md },
   option: { minHeight: 68 },
 });

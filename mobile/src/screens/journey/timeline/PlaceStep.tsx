@@ -16,21 +16,25 @@ import type { Waypoint } from './waypoints';
 
 interface Props {
   waypoint: Waypoint;
+  /** When the journey starts. A time on a later day carries that day. */
+  start: string;
 }
 
 export const PlaceStep = ({
   waypoint: { place, time, before, after, action },
+  start,
 }: Props): ReactElement => {
   const { t } = useTranslation('journey');
   const navigation = useNavigation();
-  const { clock, clockWithDay, day } = useNetworkTime();
+  const { clock, clockWithDay, dayLabel } = useNetworkTime();
   const words = usePlaceWords();
 
   const isStop = place.kind === 'stop';
   const name = words.name(place);
   const details = words.details(place);
   const deed = action && t(`step.${action}`);
-  const cue = joinFacts([deed, day(time)]);
+  const day = dayLabel(time);
+  const cue = joinFacts([deed, day !== dayLabel(start) && day]);
 
   const step = (
     <Step

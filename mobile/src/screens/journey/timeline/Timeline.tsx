@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { BusStep } from './BusStep';
 import { FootStep } from './FootStep';
 import { PlaceStep } from './PlaceStep';
-import { waypointsOf } from './waypoints';
+import { isRepeat, waypointsOf } from './waypoints';
 
 interface Props {
   sections: Section[];
@@ -21,7 +21,9 @@ export const Timeline = ({ sections, foundAt }: Props): ReactElement => (
       const { after, isOnBoard } = waypoint;
       return (
         <Fragment key={index}>
-          <PlaceStep waypoint={waypoint} />
+          {!isRepeat(waypoint) && (
+            <PlaceStep waypoint={waypoint} start={sections[0].departure} />
+          )}
           {after &&
             (after.type === 'bus' ? (
               <BusStep section={after} foundAt={foundAt} />

@@ -45,3 +45,7 @@ export const waypointsOf = (sections: readonly Section[]): Waypoint[] => {
   }));
   return [...starts, ...end];
 };
+
+/** Between a walk and a wait stands the same stop as at the wait's other end. */
+export const isRepeat = ({ before, after }: Waypoint): boolean =>
+  [before, after].every((section) => section && section.type !== 'bus');
