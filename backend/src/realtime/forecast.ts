@@ -79,13 +79,15 @@ const statedPrediction = (
 
 /**
  * What one report predicts. A delay carries forward, through skipped calls, up
- * to the next call that has its own or has NO_DATA.
+ * to the next call that has its own or has NO_DATA. The trip's own delay does
+ * not bring back the first `callsMade` calls, where the report starts after them.
  */
 export const forecastOf = (
   run: ScheduledRun,
   calls: readonly (CallReport | undefined)[],
   tripDelay: number | undefined,
   measuredAt: number,
+  callsMade: number,
 ): Forecast => {
   const stated = calls.map((call, position) =>
     statedPrediction(run, position, call, measuredAt),
@@ -106,5 +108,6 @@ export const forecastOf = (
     if (stated[position]) limit = prediction.arrival;
     else forecast[position] = noLaterThan(prediction, limit);
   }
-  return forecast;
+  const firstStated = Math.max(stated.findIndex(Boolean), 0);
+  return forecast.fill(undefined, 0, Math.min(callsMade, firstStated));
 };

@@ -1,6 +1,5 @@
 import { DEPARTURE_GRACE_SEC } from '@badator/contract';
 
-import { NONE } from '../timetable/timetable.types.js';
 import {
   delayedBy,
   hasPassed,
@@ -56,15 +55,37 @@ export const believedAt = (
   return holds ? prediction : undefined;
 };
 
-/** The prediction as a fact, if the bus has left by `time` at the latest. */
+/** The prediction as a fact, if it or `leftBy` was over at `measuredAt`. */
 const passedBy = (
-  prediction: Prediction,
-  time: number,
+  prediction: Prediction | undefined,
+  leftBy: number,
   measuredAt: number,
 ): Prediction | undefined =>
-  [prediction, { ...noLaterThan(prediction, time), measuredAt }].find(
+  prediction &&
+  [prediction, { ...noLaterThan(prediction, leftBy), measuredAt }].find(
     hasPassed,
   );
+
+/**
+ * When a bus left the calls before `first`, going by its delay there. That can
+ * be told only if it is about on its last hop to `first`: over a longer way it
+ * may gain or lose any time. No bus is taken to have started early.
+ */
+const impliedBefore = (run: KnownRun, first: number): Forecast => {
+  const next = run.forecast[first];
+  if (!next || first === 0) return [];
+  const delay = next.arrival - scheduledArrival(run, first);
+  const lastLeft = scheduledDeparture(run, first - 1) + delay;
+  if (lastLeft > next.measuredAt + IMMINENT_SEC) return [];
+  return Array.from({ length: first }, (_, position) =>
+    delayedBy(
+      run,
+      position,
+      position ? delay : Math.max(delay, 0),
+      next.measuredAt,
+    ),
+  );
+};
 
 /**
  * Publishers drop the calls that a bus has made, but some also leave out calls
@@ -80,18 +101,19 @@ export const withEarlierCalls = (
   const skipped = [...latest.skipped];
   const first = forecast.findIndex(Boolean);
   const next = forecast[first];
-  const end = first === NONE ? forecast.length : first;
-  for (let position = 0; position < end; position++) {
-    const known = believedAt(before, position, now);
-    let passed = hasPassed(known) ? known : undefined;
-    if (next && (before.forecast[position] || before.skipped[position])) {
-      const delay = next.arrival - scheduledArrival(latest, first);
-      const implied = delayedBy(latest, position, delay, next.measuredAt);
-      passed = passedBy(known ?? implied, implied.departure, next.measuredAt);
-    }
-    forecast[position] =
+  const implied = impliedBefore(latest, first);
+  for (let at = 0; at < (next ? first : forecast.length); at++) {
+    if (!before.forecast[at] && !before.skipped[at]) continue;
+    const known = believedAt(before, at, now);
+    const leftBy = implied[at]?.departure ?? next?.arrival ?? Infinity;
+    const passed = passedBy(
+      known ?? implied[at],
+      leftBy,
+      next?.measuredAt ?? 0,
+    );
+    forecast[at] =
       passed ?? (known && noLaterThan(known, next?.arrival ?? Infinity));
-    if (passed) skipped[position] ||= before.skipped[position];
+    if (passed) skipped[at] ||= before.skipped[at];
   }
   return { ...latest, forecast, skipped };
 };
@@ -102,9 +124,14 @@ export const untracked = (run: KnownRun, time: number): KnownRun => ({
   tracked: false,
   forecast: run.forecast.map((_, position) => {
     const known = believedAt(run, position, time);
-    return known && (passedBy(known, Infinity, time) ?? known);
+    return passedBy(known, Infinity, time) ?? known;
   }),
 });
+
+/** Until then the latest feed is the whole truth about it, and nothing is remembered. */
+export const isUnderWay = (run: KnownRun, now: number): boolean =>
+  run.startsAt <= now ||
+  run.forecast.some((prediction) => prediction && prediction.departure <= now);
 
 /** Neither the bus nor its place in the timetable can be on a board any more. */
 export const isOver = (run: KnownRun, now: number): boolean =>

@@ -2,9 +2,10 @@ import { forEachPaced } from '../common/pacer.js';
 import type { Timetable } from '../timetable/timetable.types.js';
 import { carriedOver, reportNaming } from './carry-over.js';
 import type { Feed } from './feed-message.js';
-import { forecastOf, isFresh } from './forecast.js';
+import { forecastOf, hasPassed, isFresh } from './forecast.js';
 import {
   isOver,
+  isUnderWay,
   untracked,
   withEarlierCalls,
   type KnownRun,
@@ -109,23 +110,31 @@ export class RunMemory {
     if (calls.length > 0 && !located.some(Boolean)) return undefined;
 
     const measuredAt = Math.min(report.measuredAt ?? publishedAt, receivedAt);
-    const forecast = forecastOf(run, located, delay, measuredAt);
+    const trip = amendedTrip(
+      this.timetable,
+      run.trip,
+      located,
+      report.headsign,
+    );
+    const before = this.remembered({ ...run, trip }, now);
+    const callsMade = before ? before.forecast.findLastIndex(hasPassed) + 1 : 0;
+    const forecast = forecastOf(run, located, delay, measuredAt, callsMade);
     const latest: KnownRun = {
       ...run,
-      trip: amendedTrip(this.timetable, run.trip, located, report.headsign),
+      trip,
       status,
       forecast,
       skipped: located.map((call) => call?.skipped ?? false),
       tracked: forecast.some(Boolean),
     };
-    const before = this.runs.get(runKey(run));
-    return before
-      ? withEarlierCalls(
-          latest,
-          carriedOver(before, latest, this.timetable),
-          now,
-        )
-      : latest;
+    return before ? withEarlierCalls(latest, before, now) : latest;
+  }
+
+  private remembered(run: ScheduledRun, now: number): KnownRun | undefined {
+    const known = this.runs.get(runKey(run));
+    return known && isUnderWay(known, now)
+      ? carriedOver(known, run, this.timetable)
+      : undefined;
   }
 
   /**
@@ -148,6 +157,6 @@ export class RunMemory {
     const wentBlank =
       reported.size === 0 && missing.some((run) => run.forecast.some(Boolean));
     if (wentBlank || !isFresh(feed.publishedAt, now)) return missing;
-    return missing.filter((run) => run.replaces && run.startsAt <= now);
+    return missing.filter((run) => run.replaces && isUnderWay(run, now));
   }
 }
