@@ -52,6 +52,20 @@ const firstStartingFrom = (trips: readonly Trip[], start: number): number => {
   return low;
 };
 
+/** Of two calls in a row at one place, the bus leaves at the second, or ends there. */
+const leaves = (
+  { pattern, position }: PatternCall,
+  platforms: readonly number[],
+): boolean => {
+  const next = position + 1;
+  const picksUp = (call: number): boolean =>
+    (pattern.access[call] & PICKUP) !== 0;
+  const stays =
+    platforms.includes(pattern.stops[next]) &&
+    (picksUp(next) || next === pattern.stops.length - 1);
+  return picksUp(position) && !stays;
+};
+
 /** Finds the buses that leave a stop, in a timetable with live data laid over it. */
 export class CallFinder {
   private readonly livePatterns = new Map<Pattern, LivePattern>();
@@ -75,13 +89,14 @@ export class CallFinder {
   /** Where riders can board at a stop, or at any platform of a station. */
   pickupsAt(stop: number): readonly PatternCall[] {
     const { stops, callsAt } = this.timetable;
+    const { platforms } = stops[stop];
     return entryOf(this.pickups, stop, () =>
-      stops[stop].platforms
+      platforms
         .flatMap((platform) => [
           ...callsAt[platform],
           ...(this.extraCalls.get(platform) ?? []),
         ])
-        .filter(({ pattern, position }) => pattern.access[position] & PICKUP),
+        .filter((call) => leaves(call, platforms)),
     );
   }
 
