@@ -24,9 +24,6 @@ const CATEGORY: Partial<Record<Wire.Alert.Effect, Category>> = {
   [Effect.ADDITIONAL_SERVICE]: 'special',
 };
 
-/** Publishers write "until further notice" as a time this far off, or further. */
-const NEVER_SEC = Date.UTC(2200, 0) / 1000;
-
 const readText = (text?: Wire.ITranslatedString | null): Translated => {
   const versions = (text?.translation ?? [])
     .map((version) => ({
@@ -51,11 +48,7 @@ const readSpans = (alert: Wire.IAlert): Span[] =>
     ?.map((range) => ({
       from: timeIn(range, 'start') ?? -Infinity,
       to: timeIn(range, 'end') ?? Infinity,
-    }))
-    .filter(({ from }) => from < NEVER_SEC)
-    .map(({ from, to }) => ({ from, to: to < NEVER_SEC ? to : Infinity })) ?? [
-    ALWAYS,
-  ];
+    })) ?? [ALWAYS];
 
 const lineIdOf = (
   { tripsById, lines }: Timetable,

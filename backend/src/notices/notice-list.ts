@@ -12,6 +12,9 @@ import type { NoticeDraft, Span } from './notice-draft.js';
 
 const ID_LENGTH = 16;
 
+/** "Until further notice" gets written as a time this far off, or further. */
+const NEVER_SEC = Date.UTC(2200, 0) / 1000;
+
 /** The same text has the same id at every poll, after a restart and on every server. */
 const idOf = ({ id, source, title, body }: NoticeDraft): string =>
   id ??
@@ -38,16 +41,31 @@ const hasStarted = (draft: NoticeDraft, now: number): boolean =>
 /** Turns drafts into the notices that riders see at a given time. */
 export class NoticeList {
   private readonly groups = new Map<string, NoticeDraft[]>();
+  /** Every time at which a notice starts or ends. */
+  private readonly edges: number[];
+  private latest = { phase: '', notices: [] as Notice[] };
 
   constructor(
     drafts: readonly NoticeDraft[],
     private readonly timetable: Timetable,
   ) {
     for (const draft of drafts) addTo(this.groups, idOf(draft), draft);
+    this.edges = drafts.flatMap(({ spans }) =>
+      spans.flatMap(({ from, to }) => [from, to]),
+    );
+  }
+
+  /** The list changes only when an edge passes or a day begins. */
+  at(now: number): Notice[] {
+    const passed = this.edges.filter((edge) => edge <= now).length;
+    const phase = `${this.timetable.zone.dayOf(now)} ${passed}`;
+    if (phase !== this.latest.phase)
+      this.latest = { phase, notices: this.listAt(now) };
+    return this.latest.notices;
   }
 
   /** Active notices, newest first, then those yet to start, soonest first. */
-  at(now: number): Notice[] {
+  private listAt(now: number): Notice[] {
     const startOf = (notice: Notice): number =>
       Date.parse(notice.validFrom) / 1000;
     const notices = [...this.groups].flatMap(([id, drafts]) =>
@@ -71,7 +89,9 @@ export class NoticeList {
     const current = drafts
       .map((draft) => ({
         ...draft,
-        spans: draft.spans.filter(({ from, to }) => to > Math.max(from, now)),
+        spans: draft.spans.filter(
+          ({ from, to }) => to > Math.max(from, now) && from < NEVER_SEC,
+        ),
       }))
       .filter(({ spans }) => spans.length > 0);
     const started = current.filter((draft) => hasStarted(draft, now));
@@ -138,12 +158,12 @@ export class NoticeList {
     const today = zone.secondsAt(zone.dayOf(now) * DAY_MS);
     const periods = joinOverlaps(
       spans.map(({ from, to }) => ({
-        from: Number.isFinite(from) ? from : today,
+        from: from > 0 ? from : today,
         to,
       })),
     ).map(({ from, to }) => ({
       validFrom: zone.format(from),
-      validTo: Number.isFinite(to) ? zone.format(to) : undefined,
+      validTo: to < NEVER_SEC ? zone.format(to) : undefined,
     }));
     return {
       validFrom: periods[0].validFrom,
