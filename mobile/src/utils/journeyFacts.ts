@@ -1,4 +1,9 @@
-import { MINUTE_MS, type Journey, type Section } from '@badator/contract';
+import {
+  MINUTE_MS,
+  type Journey,
+  type JourneyMode,
+  type Section,
+} from '@badator/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 export const busesOf = ({ sections }: Journey): Section[] =>
@@ -24,3 +29,10 @@ export const minutesToLeave = ({ departure }: Journey, now: number): number =>
 /** An arrival is cut down to its minute, so the journey lasts through that minute. */
 export const hasEnded = ({ arrival }: Journey, now: number): boolean =>
   now >= Date.parse(arrival) + MINUTE_MS;
+
+/** One can still leave during the minute asked for, but no longer arrive by it. */
+export const hasPassed = (
+  mode: JourneyMode,
+  asked: number,
+  now: number,
+): boolean => asked + (mode === 'departAt' ? MINUTE_MS : 0) <= now;

@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 /** Lets a browser break AIREPORTUA/AEROPUERTO after its slash, and not inside a word. */
 export const breakable = (text: ReactNode): ReactNode =>
   typeof text === 'string' && text.includes('/')
-    ? text.split(/(?<=\D\/)/).map((piece, index) => (
+    ? text.match(/.*?\D\/|.+/gs)?.map((piece, index) => (
         <Fragment key={index}>
           {piece}
           <wbr />

@@ -17,6 +17,7 @@ interface Home {
   networkName: string | undefined;
   /** The journey last opened, until it ends. */
   current: OpenedJourney | null;
+  locating: boolean;
   plan: () => void;
   openCurrent: () => void;
   repeat: (ends: Record<End, Place>) => void;
@@ -24,13 +25,14 @@ interface Home {
 
 export const useHome = (): Home => {
   const navigation = useNavigation();
-  const { search } = useJourneySearch();
+  const { location, search } = useJourneySearch();
   const opened = useOpenedJourney();
   const now = useServerNow(MINUTE_MS);
 
   return {
     networkName: useNetwork().data?.name,
     current: opened && !hasEnded(opened.journey, now) ? opened : null,
+    locating: location.locating,
     plan: () => navigation.navigate('Planner'),
     openCurrent: () => navigation.navigate('JourneyDetail'),
     repeat: (ends) => void search(ends, LEAVE_NOW),

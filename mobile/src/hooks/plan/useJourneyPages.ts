@@ -11,7 +11,7 @@ import { showToast } from '@/utils/toast';
 
 import { findNextPage, type Way } from './journeyPages';
 
-export interface JourneyPage {
+interface JourneyPage {
   journeys: Journey[];
   /** When the server gave them, on its own clock. */
   foundAt: number;
@@ -28,6 +28,8 @@ interface Book {
 const STEP: Record<Way, number> = { earlier: -1, later: 1 };
 
 export interface JourneyPages {
+  /** A refresh came after the time asked for, so the server answered from now. */
+  isOverdue: boolean;
   /** Undefined while loading, and after a failure. */
   page: JourneyPage | undefined;
   error: Error | null;
@@ -46,17 +48,16 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
   const first = useJourneys(query);
   const [turned, setBook] = useState<Book | null>(null);
 
+  const foundAt = clock.fromDevice(first.dataUpdatedAt);
+  const isOverdue =
+    query.dateTime !== undefined &&
+    hasPassed(query.mode, Date.parse(query.dateTime), foundAt);
+  const mode = isOverdue ? 'now' : query.mode;
+
   const book: Book = turned ?? {
-    pages: first.data
-      ? [
-          {
-            journeys: first.data,
-            foundAt: clock.fromDevice(first.dataUpdatedAt),
-          },
-        ]
-      : [],
+    pages: first.data ? [{ journeys: first.data, foundAt }] : [],
     open: 0,
-    ended: query.mode === 'now' ? ['earlier'] : [],
+    ended: mode === 'now' ? ['earlier'] : [],
   };
   const { pages, open, ended } = book;
   const page = pages.at(open);
@@ -69,10 +70,10 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
       findNextPage(way, page?.journeys ?? [], {
         seen: pages.flatMap(({ journeys }) => journeys),
         now: clock.now(),
-        search: (mode, instant) =>
+        search: (askedMode, instant) =>
           backend.journeys({
             ...query,
-            mode,
+            mode: askedMode,
             dateTime: new Date(instant).toISOString(),
           }),
       }),
@@ -80,7 +81,7 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
 
   const add = (journeys: Journey[], way: Way): void => {
     // As in the server's own answer, arrive-by lists the latest departure first.
-    if (query.mode === 'arriveBy') journeys.reverse();
+    if (mode === 'arriveBy') journeys.reverse();
     const found = { journeys, foundAt: clock.now() };
     if (journeys.length === 0) {
       showToast(t(`noMore.${way}`));
@@ -107,6 +108,7 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
   };
 
   return {
+    isOverdue,
     page: next.isError ? undefined : page,
     error: next.error ?? (turned || first.isFetching ? null : first.error),
     retry: () => (next.isError ? turn(next.variables) : void refresh()),

@@ -17,6 +17,7 @@ import {
   type Timing,
 } from '@/store/slices/plannerSlice';
 import { searchMade } from '@/store/slices/recentsSlice';
+import { hasPassed } from '@/utils/journeyFacts';
 import { isMyLocation } from '@/utils/myLocation';
 import { showToast } from '@/utils/toast';
 
@@ -52,9 +53,7 @@ export const useJourneySearch = (): JourneySearch => {
   const instantOf = ({ mode, wallTime }: Timing): number | null => {
     if (wallTime === null) return null;
     const instant = instantAt(offsets, wallTime);
-    // One can still leave in the current minute, but no longer arrive by it.
-    const grace = mode === 'departAt' ? MINUTE_MS : 0;
-    if (instant + grace > clock.now()) return instant;
+    if (!hasPassed(mode, instant, clock.now())) return instant;
     showToast(t('pastTime'));
     return null;
   };
@@ -62,6 +61,9 @@ export const useJourneySearch = (): JourneySearch => {
   const search: JourneySearch['search'] = async (ends, timing) => {
     Keyboard.dismiss();
     const [from, to] = await Promise.all([ends.from, ends.to].map(pinDown));
+    // The rider may have gone elsewhere in the app while a fix was on its way.
+    if (!navigation.isFocused()) return;
+
     dispatch(endPicked({ end: 'from', place: from }));
     dispatch(endPicked({ end: 'to', place: to }));
     if (!from || !to)

@@ -48,7 +48,7 @@ export const usePlanner = (): Planner => {
   const timing = useTiming();
   const ends = { from: useEnd('from'), to: useEnd('to') };
   const [from, to] = [ends.from.place, ends.to.place];
-  const [active, setActive] = useState<End | null>(to ? null : 'to');
+  const [active, setActive] = useState<End | null>(to && !from ? 'from' : 'to');
 
   const moveOnFrom = (end: End): void =>
     setActive(ends[OTHER[end]].place ? null : OTHER[end]);

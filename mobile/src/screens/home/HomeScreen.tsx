@@ -15,7 +15,8 @@ const RECENTS_SHOWN = 3;
 
 export const HomeScreen = (): ReactElement => {
   const { t } = useTranslation(['plan', 'common']);
-  const { networkName, current, plan, openCurrent, repeat } = useHome();
+  const { networkName, current, locating, plan, openCurrent, repeat } =
+    useHome();
 
   return (
     <Page title={t('common:appName')}>
@@ -33,7 +34,11 @@ export const HomeScreen = (): ReactElement => {
         </>
       )}
       <FavouriteStopCards />
-      <RecentSearches limit={RECENTS_SHOWN} onPick={repeat} />
+      <RecentSearches
+        limit={RECENTS_SHOWN}
+        locating={locating}
+        onPick={repeat}
+      />
     </Page>
   );
 };

@@ -13,12 +13,14 @@ import { corner, makeStyles, space } from '@/theme';
 
 interface Props {
   query: JourneyQuery;
-  onPress: () => void;
+  onChange: () => void;
+  onRefresh: () => void;
 }
 
 export const QuerySummary = ({
   query: { from, to, mode, dateTime },
-  onPress,
+  onChange,
+  onRefresh,
 }: Props): ReactElement => {
   const { t } = useTranslation('journey');
   const styles = useStyles();
@@ -29,20 +31,21 @@ export const QuerySummary = ({
     : t('asked.now');
 
   return (
-    <Tappable
-      label={`${t('change')}. ${between(from, to)}. ${when}`}
-      onPress={onPress}
-      style={styles.summary}
-    >
-      <View style={styles.words}>
+    <View style={styles.summary}>
+      <Tappable
+        label={`${t('change')}. ${between(from, to)}. ${when}`}
+        onPress={onChange}
+        style={styles.words}
+      >
         <JourneyEnds from={from} to={to} />
         <View style={styles.when}>
           <Icon name="time-outline" size={16} tone="primary" />
           <AppText variant="caption">{when}</AppText>
+          <Icon name="pencil" size={14} tone="primary" />
         </View>
-      </View>
-      <Icon name="create-outline" tone="primary" />
-    </Tappable>
+      </Tappable>
+      <IconButton icon="refresh" label={t('refresh')} onPress={onRefresh} />
+    </View>
   );
 };
 
@@ -52,10 +55,13 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.primaryTint,
     borderRadius: corner.lg,
     flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
+    overflow: 'hidden',
+  },
+  words: {
+    flex: 1,
+    gap: space.xs,
+    paddingLeft: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1, gap: space.xs },
   when: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
 }));

@@ -183,6 +183,29 @@ describe('Earlier and Later', () => {
   });
 });
 
+describe('a refresh', () => {
+  it('owns up when the time to arrive by has passed', async () => {
+    await showResults(HOURLY, {
+      query: { mode: 'arriveBy', dateTime: at('09:00') },
+    });
+    jest.setSystemTime(new Date(at('09:05')));
+    await press('Refresh');
+
+    expect(hoursShown()).toEqual([9, 10, 11, 12, 13]);
+    expect(screen.getByText('Leaving now')).toBeVisible();
+    expect(screen.getByText(/That time has passed/)).toBeVisible();
+  });
+
+  it('keeps the journeys on screen when it fails', async () => {
+    const { setOnline } = await showResults(HOURLY);
+    await setOnline(false);
+    await press('Refresh');
+
+    expect(screen.getByText('Needs a connection.')).toBeVisible();
+    expect(hoursShown()).toHaveLength(5);
+  });
+});
+
 describe('with nothing to show', () => {
   it.each([
     [{ mode: 'now' }, { mode: 'departAt', dateTime: at('09:00') }],

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Page } from '@/components/ui/Page';
 import { StatusPanel } from '@/components/ui/StatusPanel';
 import { useResults } from '@/hooks/plan/useResults';
@@ -20,9 +21,9 @@ interface Props {
 }
 
 const Results = ({ query }: Props): ReactElement => {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation(['journey', 'plan']);
   const results = useResults(query);
-  const { page, error, canTurn } = results;
+  const { page, error, canTurn, isOverdue } = results;
   const scroll = useRef<ScrollView>(null);
 
   const firstDeparture = page?.journeys.at(0)?.departure;
@@ -40,11 +41,17 @@ const Results = ({ query }: Props): ReactElement => {
         )
       }
     >
-      <QuerySummary query={query} onPress={results.changeSearch} />
+      <QuerySummary
+        query={isOverdue ? { ...query, dateTime: undefined } : query}
+        onChange={results.changeSearch}
+        onRefresh={results.refresh}
+      />
+      {isOverdue && <Banner alert tone="muted" title={t('plan:pastTime')} />}
       {error && (
         <SearchFailure
           error={error}
           query={query}
+          isRefresh={firstDeparture !== undefined}
           onRetry={results.retry}
           onChangeSearch={results.changeSearch}
         />

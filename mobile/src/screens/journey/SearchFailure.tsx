@@ -13,6 +13,8 @@ import { RequestFailure } from '@/services/backend/failure';
 interface Props {
   error: Error;
   query: JourneyQuery;
+  /** Earlier results are still on screen, and stay the main thing. */
+  isRefresh: boolean;
   onRetry: () => void;
   onChangeSearch: () => void;
 }
@@ -38,12 +40,26 @@ const useCulprit = (error: Error, query: JourneyQuery): string | null => {
 export const SearchFailure = ({
   error,
   query,
+  isRefresh,
   onRetry,
   onChangeSearch,
 }: Props): ReactElement => {
   const { t } = useTranslation('journey');
-  const { passes } = useFailureWords(error);
+  const { passes, icon, title } = useFailureWords(error);
   const culprit = useCulprit(error, query);
+
+  if (isRefresh) {
+    return (
+      <Banner
+        alert
+        tone="incident"
+        icon={icon}
+        title={title}
+        body={t('aged')}
+        onPress={onRetry}
+      />
+    );
+  }
   return (
     <FailurePanel error={error} onRetry={onRetry}>
       {culprit && (

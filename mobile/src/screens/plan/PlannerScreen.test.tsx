@@ -96,6 +96,30 @@ describe('origin and destination', () => {
     expect(button('Search')).toBeDisabled();
   });
 
+  it('offers the favourite stops before anything is typed', async () => {
+    const saved = {
+      id: 'f',
+      stopId: CHURCH.id,
+      stopCode: '300',
+      name: CHURCH.label,
+      order: 0,
+      addedAt: at('08:00'),
+    };
+    const board = {
+      stopId: CHURCH.id,
+      stop: CHURCH,
+      lineIds: [],
+      departures: [],
+    };
+    await openPlanner({
+      state: { favourites: { stops: [saved], lines: [] } },
+      backend: { boards: () => ({ stops: [board], lines: [] }) },
+    });
+    await press(await screen.findByText('ELEXALDE'));
+
+    expect(screen.getByLabelText('Destination')).toHaveDisplayValue('ELEXALDE');
+  });
+
   it('refuses the same place twice, with a hint', async () => {
     await openPlanner({
       planner: { from: picked(CHURCH), to: picked(CHURCH) },

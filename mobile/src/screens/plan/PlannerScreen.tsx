@@ -10,6 +10,7 @@ import { useOnline } from '@/hooks/common/useOnline';
 import { usePlanner } from '@/hooks/plan/usePlanner';
 
 import { EndsCard } from './EndsCard';
+import { FavouritePlaces } from './FavouritePlaces';
 import { MyLocationOffer } from './MyLocationOffer';
 import { RecentSearches } from './RecentSearches';
 import { TimingPicker } from './TimingPicker';
@@ -28,6 +29,7 @@ export const PlannerScreen = (): ReactElement => {
           icon="search"
           label={t('search')}
           disabled={!submit}
+          busy={submit !== null && planner.locating}
           onPress={() => submit?.()}
         />
       }
@@ -64,7 +66,12 @@ export const PlannerScreen = (): ReactElement => {
         </>
       )}
       <TimingPicker timing={planner.timing} />
-      {!typed && <RecentSearches onPick={planner.repeat} />}
+      {active && !typed && (
+        <FavouritePlaces onPick={(place) => planner.pick(active, place)} />
+      )}
+      {!typed && (
+        <RecentSearches locating={planner.locating} onPick={planner.repeat} />
+      )}
     </Page>
   );
 };

@@ -1,6 +1,7 @@
 import type { Place } from '@badator/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { usePlaceWords } from '@/components/places/usePlaceWords';
 import { Card } from '@/components/ui/Card';
@@ -8,14 +9,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useStoreSelector } from '@/store/hooks';
 import type { End } from '@/store/slices/plannerSlice';
+import { isMyLocation } from '@/utils/myLocation';
 
 interface Props {
   limit?: number;
+  locating: boolean;
   onPick: (ends: Record<End, Place>) => void;
 }
 
 export const RecentSearches = ({
   limit,
+  locating,
   onPick,
 }: Props): ReactElement | null => {
   const { t } = useTranslation('plan');
@@ -36,6 +40,11 @@ export const RecentSearches = ({
             title={fullName(destination)}
             subtitle={t('startingAt', { from: fullName(origin) })}
             label={between(origin, destination)}
+            trailing={
+              locating && [origin, destination].some(isMyLocation) ? (
+                <ActivityIndicator aria-hidden />
+              ) : undefined
+            }
             onPress={() => onPick({ from: origin, to: destination })}
           />
         ))}
