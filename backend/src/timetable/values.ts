@@ -53,7 +53,7 @@ export const parseDecimal = (text: string): number => {
 };
 
 /** Exports write 0, 0 for a place that was never located. */
-export const isOnEarth = ({ lat, lon }: Coordinates): boolean =>
+const isOnEarth = ({ lat, lon }: Coordinates): boolean =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 
 export const coordinatesIn = (

@@ -15,7 +15,7 @@ import { readStopTranslations } from './read-translations.js';
 /** Higher values of `location_type` are entrances, nodes and boarding areas. */
 const STATION = 1;
 
-export type StopTable = Pick<
+type StopTable = Pick<
   Timetable,
   'stops' | 'stopById' | 'stopByCode' | 'stopCodeField'
 >;
