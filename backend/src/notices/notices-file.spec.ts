@@ -7,7 +7,9 @@ const region = await new FeedBuilder()
   .stop('north', 0, 0, { stop_code: '0300' })
   .stop('south', 900, 0, { stop_code: '41' })
   .line('12', { route_short_name: 'A3247' })
-  .line('13', { route_short_name: '12' })
+  .line('13', { route_short_name: 'N1' })
+  .line('14', { route_short_name: '13' })
+  .trip('north 07:00, south 07:10', { line: '14' })
   .trip('north 08:00, south 08:10', { line: '12' })
   .trip('north 09:00, south 09:10', { line: '13' })
   .load();
@@ -102,6 +104,19 @@ describe('the notices file', () => {
     expect(file.notices).toMatchObject([
       { lineIds: ['12', 'A9'], stopIds: ['77'], wholeLineIds: [] },
     ]);
+  });
+
+  it("tells a line's id from another's code, and warns of the doubt", () => {
+    expect(parse(CLEAN.replace("'12'", '13'))).toMatchObject({
+      notices: [{ lineIds: ['13'] }],
+      unknown: [expect.stringMatching(/line 3: .* also the code of "14"/)],
+    });
+    expect(
+      parse(CLEAN.replace("lineIds: ['12']", 'lines: [13]')),
+    ).toMatchObject({
+      notices: [{ lineIds: ['14'] }],
+      unknown: [],
+    });
   });
 
   it.each(['', '# None today\n', '[]'])('takes %j for no notices', (text) => {

@@ -10,8 +10,9 @@ import { reasonOf } from '../common/errors.js';
 import { MEGABYTE, Source } from '../common/source.js';
 import { YamlFile } from '../common/yaml-file.js';
 import type { Region } from '../timetable/timetable.types.js';
+import { fold } from '../timetable/words.js';
 import type { Zone } from '../timetable/zone.js';
-import { linesNamed, stopsNamed, type Lookup } from './named-places.js';
+import { NameIndex, type NamedBy } from './name-index.js';
 import {
   ALWAYS,
   inEveryLanguage,
@@ -29,6 +30,8 @@ const FIELDS = [
   'category',
   'title',
   'body',
+  'lines',
+  'stops',
   'lineIds',
   'stopIds',
   'wholeLineIds',
@@ -44,14 +47,13 @@ export interface NoticesFile {
   /** The entries that could be read. */
   notices: NoticeDraft[];
   problems: string[];
-  /** The lines and stops that the timetable lacks. Their notices still show. */
+  /** Names of lines and stops that are unknown or in doubt. Their notices still show. */
   unknown: string[];
 }
 
 const readCategory = (value: TypedValue): Category =>
-  CATEGORIES.find((name) =>
-    [name, `${name}s`].includes(value.text().toLowerCase()),
-  ) ?? value.fail(`must be one of ${CATEGORIES.join(', ')}`);
+  CATEGORIES.find((name) => [name, `${name}s`].includes(fold(value.text()))) ??
+  value.fail(`must be one of ${CATEGORIES.join(', ')}`);
 
 const readTranslated = (value: TypedValue): Translated => {
   if (!isObject(value.raw)) return inEveryLanguage({ es: value.text() });
@@ -97,12 +99,26 @@ const entriesOf = (root: TypedValue): TypedValue[] => {
   return (isHeaded ? root.fields(['notices']).notices : root).items();
 };
 
-class NoticesReader implements NoticesFile {
+const doubtAbout = (ids: string[], byCode: string[]): string | undefined => {
+  if (ids.length === 0) return 'is unknown to the timetable';
+  return byCode.includes(ids[0])
+    ? undefined
+    : `is taken as an id, but is also the code of "${byCode[0]}". Put codes under lines or stops`;
+};
+
+class NoticesReader {
   readonly notices: NoticeDraft[] = [];
   readonly problems: string[] = [];
   readonly unknown: string[] = [];
+  private readonly zone: Zone;
+  private readonly lines: NameIndex;
+  private readonly stops: NameIndex;
 
-  constructor(private readonly region: Region) {}
+  constructor({ timetable }: Region) {
+    this.zone = timetable.zone;
+    this.lines = new NameIndex(timetable.lines);
+    this.stops = new NameIndex(timetable.stops);
+  }
 
   add(value: TypedValue): void {
     try {
@@ -119,10 +135,16 @@ class NoticesReader implements NoticesFile {
     }
     const title = readTranslated(entry.title);
     if (!title.es) entry.title.fail('must be given');
-    const lineIds = this.readIds(entry.lineIds, linesNamed);
-    const wholeLineIds = this.readIds(entry.wholeLineIds, linesNamed);
-    const stopIds = this.readIds(entry.stopIds, stopsNamed);
-    lineIds.push(...wholeLineIds);
+    const wholeLineIds = this.readIds(entry.wholeLineIds, this.lines, 'id');
+    const lineIds = [
+      ...this.readIds(entry.lineIds, this.lines, 'id'),
+      ...this.readIds(entry.lines, this.lines, 'code'),
+      ...wholeLineIds,
+    ];
+    const stopIds = [
+      ...this.readIds(entry.stopIds, this.stops, 'id'),
+      ...this.readIds(entry.stops, this.stops, 'code'),
+    ];
     return {
       id,
       category: readCategory(entry.category),
@@ -131,27 +153,23 @@ class NoticesReader implements NoticesFile {
       lineIds,
       stopIds,
       wholeLineIds: stopIds.length > 0 ? wholeLineIds : lineIds,
-      spans: readSpans(entry, this.region.timetable.zone),
+      spans: readSpans(entry, this.zone),
       source: 'operator',
     };
   }
 
-  /** An unknown name is kept: without its stop, a notice would cover the whole line. */
-  private readIds(list: TypedValue, lookUp: Lookup): string[] {
+  private readIds(list: TypedValue, index: NameIndex, by: NamedBy): string[] {
     return list.items().flatMap((item) => {
-      const whole = lookUp(this.region, item.text());
-      if (whole.length > 0) return whole;
-      const names = item
-        .text()
-        .split(/\s*[,;]\s*/)
-        .filter(Boolean);
-      return names.flatMap((name) => {
-        const ids = lookUp(this.region, name);
-        if (ids.length > 0) return ids;
-        this.unknown.push(
-          item.describe(`names "${name}", which is unknown to the timetable`),
-        );
-        return name;
+      const text = item.text();
+      const names =
+        index.find(text, by).length > 0 ? [text] : text.split(/\s*[,;]\s*/);
+      return names.filter(Boolean).flatMap((name) => {
+        const ids = index.find(name, by);
+        const doubt = doubtAbout(ids, index.find(name, 'code'));
+        if (doubt)
+          this.unknown.push(item.describe(`names "${name}", which ${doubt}`));
+        // Without its unknown stop, a notice would cover the whole line.
+        return ids.length > 0 ? ids : name;
       });
     });
   }
@@ -166,7 +184,8 @@ export const parseNoticesFile = (
   const reader = new NoticesReader(region);
   const root = new TypedValue(new YamlFile(name, bytes, 'failsafe'));
   for (const entry of entriesOf(root)) reader.add(entry);
-  return reader;
+  const { notices, problems, unknown } = reader;
+  return { notices, problems, unknown };
 };
 
 /** For a report on the file. It never throws. */

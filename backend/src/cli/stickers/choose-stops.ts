@@ -1,7 +1,7 @@
 import type { Place } from '@badator/contract';
 
 import { InputError } from '../../common/errors.js';
-import { linesNamed } from '../../notices/named-places.js';
+import { NameIndex } from '../../notices/name-index.js';
 import {
   describeStop,
   findStop,
@@ -34,10 +34,10 @@ const stopsOfTown = (region: Region, name: string): number[] => {
 };
 
 const stopsOfLine = (region: Region, name: string): number[] => {
-  const ids = linesNamed(region, name);
+  const { patterns, lines } = region.timetable;
+  const ids = new NameIndex(lines).find(name, 'code');
   if (ids.length === 0)
     throw new InputError(`The timetable has no line "${name}".`);
-  const { patterns, lines } = region.timetable;
   return patterns
     .filter(({ line }) => ids.includes(lines[line].id))
     .flatMap(({ stops }) => [...stops]);
