@@ -12,6 +12,7 @@ import { readCertificate } from './http/certificate.js';
 import { serveOpenApi } from './http/openapi.js';
 import { readJsonBody } from './http/request-input.js';
 import { logRequest } from './http/request-log.js';
+import { ServerAdapter } from './http/server-adapter.js';
 import {
   freshAnswers,
   requireHttps,
@@ -42,6 +43,7 @@ const createApp = async ({
       module: AppModule,
       imports: [ConfigModule.forRoot({ settings, owner, clock }), ...imports],
     },
+    new ServerAdapter(),
     {
       httpsOptions: certificate?.context,
       bodyParser: false,

@@ -59,6 +59,19 @@ describe('PostgreSQL', () => {
     await send().expect(201);
   });
 
+  it('is migrated again when it comes back empty', async () => {
+    const { database, relay, send } = await behindRelay('up');
+    await send().expect(201);
+    relay.become('away');
+    await send().expect(503);
+    await database.query(
+      'DROP SCHEMA public, drizzle CASCADE; CREATE SCHEMA public',
+    );
+
+    relay.become('up');
+    await send().expect(201);
+  });
+
   it('is migrated once when several copies start together', async () => {
     const database = await ownDatabase();
     await Promise.all(

@@ -1,4 +1,4 @@
-import { FeedBuilder } from '../support/feed-builder.js';
+import { at, FeedBuilder } from '../support/feed-builder.js';
 import { aMessage } from './helpers.js';
 
 export const NOW = '2027-03-01T07:30:00+01:00';
@@ -25,6 +25,12 @@ export const GOOD_URLS = {
 
 /** For each POST route, a body that succeeds there and has every field. */
 export const goodBodies = () => ({
+  '/journeys': {
+    from: { id: 'here', label: 'My location', kind: 'coords', ...at(100) },
+    to: { id: 'B', label: 'B', kind: 'stop', ...at(5000) },
+    mode: 'departAt',
+    dateTime: NOW,
+  },
   '/boards': { stopIds: ['A'], lineIds: ['L1'], count: 2 },
   '/feedback': aMessage({
     lineId: 'L1',

@@ -20,6 +20,7 @@ import {
   isObject,
   IsObject,
   IsOptional,
+  IsString,
   Matches,
   Max,
   MaxLength,
@@ -92,10 +93,12 @@ export class Owner implements PrivacyStatement {
 
   @IsOptional()
   @IsText()
+  @Transform(({ value }) => value || undefined)
   authority?: string;
 
-  @IsText()
-  dataCredit!: string;
+  @IsString()
+  @Transform(({ value }) => value ?? '')
+  dataCredit: string = '';
 
   @Max(MAX_RETENTION_DAYS)
   @Min(1)

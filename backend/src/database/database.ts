@@ -11,6 +11,8 @@ const CLOSE_DEADLINE_MS = 1000;
 /** SQLSTATE classes about the connection, the login or the schema. Others may quote a value. */
 const QUOTES_NO_VALUE = /^(08|25|28|3D|3F|42|53|55|57)/;
 
+type Work<T> = (orm: NodePgDatabase) => PromiseLike<T>;
+
 /** Holds nothing of the query. Drizzle's own errors carry its parameters. */
 export class DatabaseFailure extends InputError {
   constructor(error: unknown) {
@@ -47,13 +49,9 @@ export class Database {
   }
 
   /** Runs `work` on the migrated database, or throws a `DatabaseFailure`. */
-  async run<T>(
-    work: (orm: NodePgDatabase) => PromiseLike<T>,
-    deadlineMs = this.deadlineMs,
-  ): Promise<T> {
+  async run<T>(work: Work<T>, deadlineMs = this.deadlineMs): Promise<T> {
     try {
-      const result = this.migrate().then(() => work(this.orm));
-      return await withDeadline(result, deadlineMs);
+      return await withDeadline(this.afterMigrating(work), deadlineMs);
     } catch (error) {
       throw new DatabaseFailure(error);
     }
@@ -65,10 +63,14 @@ export class Database {
     );
   }
 
-  private migrate(): Promise<void> {
-    return (this.migrated ??= applyMigrations(this.options).catch((error) => {
+  private async afterMigrating<T>(work: Work<T>): Promise<T> {
+    try {
+      await (this.migrated ??= applyMigrations(this.options));
+      return await work(this.orm);
+    } catch (error) {
+      // What comes back may be a new database, or one restored from an old backup.
       this.migrated = undefined;
       throw error;
-    }));
+    }
   }
 }
