@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,9 +50,12 @@ const Bar = ({ updatedAt }: Props): ReactElement => {
   );
 };
 
-/** Draws nothing while the app is online. */
-export const OfflineBar = (props: Props): ReactElement | null =>
-  useOnline() ? null : <Bar {...props} />;
+/** Draws nothing while online, nor on a screen behind, which would announce it again. */
+export const OfflineBar = (props: Props): ReactElement | null => {
+  const online = useOnline();
+  const isInFront = useIsFocused();
+  return isInFront && !online ? <Bar {...props} /> : null;
+};
 
 const useStyles = makeStyles((palette) => ({
   bar: {
