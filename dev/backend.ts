@@ -11,8 +11,6 @@ interface BackendOptions {
   certificates: CertificateFiles;
   settings: BackendSettings;
   onLine?: (line: string) => void;
-  /** A command to run Node under. */
-  launcher?: readonly string[];
 }
 
 const MAIN = fileURLToPath(new URL('../backend/dist/main.js', import.meta.url));
@@ -27,9 +25,8 @@ export const startBackend = ({
   certificates,
   settings,
   onLine,
-  launcher = [],
 }: BackendOptions): Promise<Child> =>
-  startChild([...launcher, process.execPath, MAIN], {
+  startChild([MAIN], {
     name: 'The backend',
     ready: /Listening on (https:\/\/[\d.:]+)/,
     onLine,

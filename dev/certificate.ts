@@ -119,7 +119,10 @@ export const issueCertificate = async (
       new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
       await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
       new x509.SubjectAlternativeNameExtension(
-        hosts.map((value) => ({ type: isIP(value) ? 'ip' : 'dns', value })),
+        hosts.map((value): x509.JsonGeneralName => ({
+          type: isIP(value) ? 'ip' : 'dns',
+          value,
+        })),
       ),
     ],
   });

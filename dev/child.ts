@@ -26,12 +26,12 @@ export const stopChildren = async (): Promise<void> => {
   await Promise.all([...running].map((stop) => stop()));
 };
 
-/** Starts a server in a process of its own, which ends when this one does. */
+/** Starts a server in a Node process of its own, which ends when this one does. */
 export const startChild = (
-  [command, ...args]: readonly string[],
+  args: readonly string[],
   { name, ready, onLine, ...options }: ChildOptions,
 ): Promise<Child> => {
-  const child = execa(command, args, {
+  const child = execa(process.execPath, args, {
     ...options,
     stdin: 'ignore',
     buffer: false,

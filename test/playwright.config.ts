@@ -5,7 +5,7 @@ import { PHONE, findChromium } from '../dev/browser/chromium.js';
 export default defineConfig({
   testDir: 'browser',
   testMatch: '*.e2e.ts',
-  globalSetup: './browser/support/build-web-app.ts',
+  globalSetup: '../dev/browser/build-web-app.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

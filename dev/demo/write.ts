@@ -14,7 +14,7 @@ import { OWNER } from './owner.js';
 import { ESTUARY, STREETS } from './towns.js';
 import { encodeFeed, tripUpdatesAt } from './trip-updates.js';
 
-type NetworkFiles = Record<
+export type NetworkFiles = Record<
   'GTFS_SOURCE' | 'TOWNS_FILE' | 'ADDRESSES_FILE' | 'OWNER_FILE',
   string
 >;
