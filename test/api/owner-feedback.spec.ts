@@ -13,7 +13,7 @@ import { runOwner } from '../support/api-server-process.js';
 import { startApi, type Api } from '../support/api-server.js';
 import {
   createDatabase,
-  databaseUrl,
+  MISSING_DATABASE_URL,
   type TestDatabase,
 } from '../support/database.js';
 import { aMessage } from './helpers.js';
@@ -143,7 +143,7 @@ describe('owner feedback', () => {
 
   it('says so when the database is away', async () => {
     const { code, output } = await runOwner(['feedback', 'list'], {
-      DATABASE_URL: databaseUrl('badator_test_never_created'),
+      DATABASE_URL: MISSING_DATABASE_URL,
       OWNER_FILE: api.env.OWNER_FILE,
     });
     expect(code).toBe(1);

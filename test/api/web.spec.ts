@@ -117,7 +117,7 @@ describe('/.well-known', () => {
       expect(body.applinks.details).toEqual([
         {
           appIDs: ['ABCDE12345.app.badator'],
-          components: [{ '?': { stop: '?*' } }],
+          components: [{ '/': '/', '?': { stop: '?*' } }],
         },
       ]);
     },

@@ -6,7 +6,7 @@ import supertest from 'supertest';
 import { stringify } from 'yaml';
 import type { Environment } from '../../backend/src/config/settings.js';
 import { writeCertificates } from '../../dev/certificate.js';
-import { databaseUrl } from './database.js';
+import { MISSING_DATABASE_URL } from './database.js';
 import { FeedBuilder } from './feed-builder.js';
 
 export const TEST_OWNER = {
@@ -46,7 +46,7 @@ export const writeServerFiles = async ({
       TLS_KEY_FILE: keyFile,
       OWNER_FILE: ownerFile,
       PUBLIC_URL: 'https://bus.example.org',
-      DATABASE_URL: databaseUrl('badator_test_never_created'),
+      DATABASE_URL: MISSING_DATABASE_URL,
       RATE_LIMIT_PER_MINUTE: '1000000',
       ...(await feed.write(join(folder, 'feed'))).env,
       ...env,

@@ -1,37 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
-import { loadEnvFile } from '../../backend/src/config/env-file.js';
-import { connectionOptions } from '../../backend/src/database/connection-options.js';
+import { databaseUrl, ensureDatabase, query } from '../../dev/database.js';
 
-/** The database `name` on the server at DATABASE_URL, or on the local one. */
-export const databaseUrl = (name: string) => {
-  const env = { ...process.env };
-  loadEnvFile(env);
-  const server = env.DATABASE_URL || 'postgresql://';
-  return server.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
-};
-
-const query = async (url: string, sql: string, values?: unknown[]) => {
-  const client = new pg.Client(connectionOptions(url));
-  await client.connect();
-  try {
-    return (await client.query(sql, values)).rows;
-  } finally {
-    await client.end();
-  }
-};
+export const MISSING_DATABASE_URL = databaseUrl('badator_test_never_created');
 
 /** An empty database of the test's own. The server migrates it. */
 export const createDatabase = async () => {
   const name = `badator_test_${randomUUID().replaceAll('-', '')}`;
   const url = databaseUrl(name);
-  await query(
-    databaseUrl('postgres'),
-    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`,
-  );
+  await ensureDatabase(name);
   return {
     url,
-    /** Gives the rows. */
     query: (sql: string, values?: unknown[]) => query(url, sql, values),
     drop: async () => {
       await query(

@@ -25,7 +25,7 @@ export class AppLinksController {
     const appIDs = [id.includes('.') ? id : `${id}.${APP_ID}`];
     return {
       applinks: {
-        details: [{ appIDs, components: [{ '?': { stop: '?*' } }] }],
+        details: [{ appIDs, components: [{ '/': '/', '?': { stop: '?*' } }] }],
       },
     };
   }
