@@ -59,7 +59,7 @@ export const LinesScreen = (): ReactElement => {
             <IconButton
               icon="close"
               tone="muted"
-              label={t('common:clearField', { field: t('filter') })}
+              label={t('common:clear')}
               onPress={clear}
             />
           )
