@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerClock } from '@/hooks/common/useServerClock';
 import { useJourneys } from '@/hooks/queries/useJourneys';
 import { useServices } from '@/services/services';
-import { hasBus } from '@/utils/journeyFacts';
+import { hasBus, hasPassed } from '@/utils/journeyFacts';
 import { showToast } from '@/utils/toast';
 
 import { findNextPage, type Way } from './journeyPages';

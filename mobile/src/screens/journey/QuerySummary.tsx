@@ -7,6 +7,7 @@ import { JourneyEnds } from '@/components/places/JourneyEnds';
 import { usePlaceWords } from '@/components/places/usePlaceWords';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { useNetworkTime } from '@/hooks/common/useNetworkTime';
 import { corner, makeStyles, space } from '@/theme';

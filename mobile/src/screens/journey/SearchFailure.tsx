@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlaceWords } from '@/components/places/usePlaceWords';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { FailurePanel, useFailureWords } from '@/components/ui/FailurePanel';
 import { useNetworkTime } from '@/hooks/common/useNetworkTime';
 import { useNetwork } from '@/hooks/queries/useNetwork';
