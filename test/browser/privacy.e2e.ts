@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DEMO, expect, expectAccessible, test } from './fixtures.js';
 import {
   button,
@@ -74,6 +76,39 @@ test('Erase my data wipes the device at once, and the server when it can', async
   });
   expect(await rowsWith(server, message)).toEqual([]);
   expect(await deviceContents(page)).not.toContain(oldId);
+});
+
+test('the install id travels with feedback and erasure only', async ({
+  openApp,
+  page,
+  context,
+}) => {
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  const installId = randomUUID();
+  await openApp({ stored: { settings: { installId } } });
+  await star(page, DEMO.busyStop);
+  await Promise.all([page.waitForResponse('/boards'), page.goto('/')]);
+  await page.goto('/app/feedback');
+  await sendMessage(page);
+  await expect(page.getByText('Message sent')).toBeVisible();
+  await page.goto('/app/privacy');
+  await button(page, 'Erase my data').click();
+  await button(page, 'Erase').click();
+  await expect(page.getByText('Your data has been erased')).toBeVisible();
+
+  const carriers = requests.filter((request) =>
+    JSON.stringify([
+      request.url(),
+      request.headers(),
+      request.postData(),
+    ]).includes(installId),
+  );
+  expect(carriers.map((request) => new URL(request.url()).pathname)).toEqual([
+    '/feedback',
+    '/feedback/erasure',
+  ]);
+  expect(await context.cookies()).toEqual([]);
 });
 
 test('a tab that another sticker opened does not undo this one’s changes', async ({

@@ -27,24 +27,24 @@ export const Confirmation = ({
   const dispatch = useStoreDispatch();
   const delivery = useDelivery(feedbackId);
 
+  const action =
+    delivery === 'givenUp'
+      ? {
+          label: t('common:retry'),
+          onPress: () => dispatch(retryRequested(feedbackId)),
+        }
+      : { label: t('done'), onPress: () => navigation.goBack() };
+
   return (
-    <Page top={<OfflineBar />}>
+    <Page top={<OfflineBar />} footer={<ActionButton {...action} />}>
       <StatusPanel
         alert
         {...DELIVERY_LOOKS[delivery]}
         title={t(`delivery.${delivery}.title`)}
         body={t(`delivery.${delivery}.body`)}
-        action={
-          delivery === 'givenUp'
-            ? {
-                label: t('common:retry'),
-                onPress: () => dispatch(retryRequested(feedbackId)),
-              }
-            : { label: t('done'), onPress: () => navigation.goBack() }
-        }
       >
         <ActionButton
-          variant="quiet"
+          variant="secondary"
           label={t('writeAnother')}
           onPress={onWriteAnother}
         />

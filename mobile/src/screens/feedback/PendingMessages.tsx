@@ -63,7 +63,13 @@ const PendingMessage = ({ id, message }: PendingFeedback): ReactElement => {
           label={t(`delivery.${delivery}.title`)}
         />
       </View>
-      <AppText numberOfLines={3}>{message}</AppText>
+      {/* One that could not be sent shows whole, for the rider to copy. */}
+      <AppText
+        selectable
+        numberOfLines={delivery === 'givenUp' ? undefined : 3}
+      >
+        {message}
+      </AppText>
       <AppText variant="caption" tone="muted">
         {t(`delivery.${delivery}.body`)}
       </AppText>

@@ -49,7 +49,7 @@ export const ReplyFields = ({
         autoCapitalize="none"
         autoCorrect={false}
         value={draft.replyEmail}
-        hint={t('email.hint')}
+        hint={isEmailValid ? t('email.hint') : problem}
         error={isEmailValid || isTyping ? undefined : problem}
         onChangeText={(replyEmail) => edit({ replyEmail })}
         onFocus={() => setIsTyping(true)}
