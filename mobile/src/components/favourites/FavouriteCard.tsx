@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Tappable } from '@/components/ui/Tappable';
 import type { FavouriteBoards } from '@/hooks/favourites/useFavouriteBoards';
@@ -21,12 +22,15 @@ export interface FavouriteProps<Item> extends Arranging {
 
 interface Props extends Arranging {
   header: ReactNode;
+  /** Says that the timetable no longer has this favourite. */
+  gone: string | false;
   onPress: () => void;
   children: ReactNode;
 }
 
 export const FavouriteCard = ({
   header,
+  gone,
   handle,
   controls,
   children,
@@ -38,7 +42,11 @@ export const FavouriteCard = ({
         <View style={[styles.header, Boolean(handle) && styles.besideHandle]}>
           {header}
         </View>
-        {!controls && children}
+        {gone ? (
+          <Banner tone="danger" icon="alert-circle" title={gone} />
+        ) : (
+          !controls && children
+        )}
       </Tappable>
       {handle && <View style={styles.handle}>{handle}</View>}
     </View>

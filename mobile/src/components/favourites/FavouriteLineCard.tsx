@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaceWords } from '@/components/places/usePlaceWords';
 import { LineName } from '@/components/transit/LineName';
-import { Banner } from '@/components/ui/Banner';
 import type { FavouriteLine } from '@/store/slices/favouritesSlice';
 
 import { FavouriteCard, type FavouriteProps } from './FavouriteCard';
@@ -20,30 +19,26 @@ export const FavouriteLineCard = ({
   const { fullName } = usePlaceWords();
   const { lineId } = favourite;
   const board = ofLine(lineId);
-
-  const renderDirections = (): ReactNode => {
-    if (!board) return <NextBuses query={query} />;
-    if (!board.line)
-      return <Banner tone="danger" icon="alert-circle" title={t('lineGone')} />;
-    if (board.directions.length === 0)
-      return <NextBuses departures={[]} query={query} />;
-    return board.directions.map(({ stop, departures }, index) => (
-      <NextBuses
-        key={index}
-        from={fullName(stop)}
-        departures={departures}
-        query={query}
-      />
-    ));
-  };
+  const directions = board?.directions ?? [];
 
   return (
     <FavouriteCard
       {...arranging}
       onPress={() => navigation.navigate('LineDetail', { lineId })}
+      gone={board?.line === null && t('lineGone')}
       header={<LineName line={board?.line ?? { ...favourite, id: lineId }} />}
     >
-      {renderDirections()}
+      {directions.map(({ stop, departures }, index) => (
+        <NextBuses
+          key={index}
+          from={fullName(stop)}
+          departures={departures}
+          query={query}
+        />
+      ))}
+      {directions.length === 0 && (
+        <NextBuses departures={board && []} query={query} />
+      )}
     </FavouriteCard>
   );
 };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import type { FavouriteStop } from '@/store/slices/favouritesSlice';
 import { joinFacts } from '@/utils/joinFacts';
 
@@ -25,6 +24,7 @@ export const FavouriteStopCard = ({
     <FavouriteCard
       {...arranging}
       onPress={() => navigation.navigate('StopDetail', { stopId })}
+      gone={board?.stop === null && t('stopGone')}
       header={
         <View style={styles.name}>
           <AppText variant="heading" maxScale={1.5}>
@@ -36,11 +36,7 @@ export const FavouriteStopCard = ({
         </View>
       }
     >
-      {board?.stop === null ? (
-        <Banner tone="danger" icon="alert-circle" title={t('stopGone')} />
-      ) : (
-        <NextBuses departures={board?.departures} query={boards.query} />
-      )}
+      <NextBuses departures={board?.departures} query={boards.query} />
     </FavouriteCard>
   );
 };

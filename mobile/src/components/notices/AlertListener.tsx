@@ -12,6 +12,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { useAlert } from '@/components/ui/useAlert';
 import { usePushMessages } from '@/hooks/alerts/usePushMessages';
 import { useLanguage } from '@/hooks/common/useLanguage';
+import { useNotices } from '@/hooks/queries/useNotices';
 import { corner, makeStyles, space } from '@/theme';
 
 import { lookOf } from './categoryLooks';
@@ -23,6 +24,7 @@ export const AlertListener = (): ReactElement | null => {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const language = useLanguage();
+  const { refetch } = useNotices();
   const { current, dismiss } = usePushMessages();
   const title = current && inLanguage(current.title, language);
   const alertProps = useAlert(title);
@@ -30,6 +32,8 @@ export const AlertListener = (): ReactElement | null => {
 
   const open = (): void => {
     dismiss();
+    // A message can be ahead of the notices that the app last fetched.
+    void refetch();
     navigation.navigate('NoticeDetail', { noticeId: current.id });
   };
 

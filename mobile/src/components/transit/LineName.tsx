@@ -8,18 +8,26 @@ import { space, useTextScale } from '@/theme';
 
 import { LineBadge } from './LineBadge';
 
+const HEADING = { role: 'heading', variant: 'heading', maxScale: 1.5 } as const;
+
 interface Props {
   line: Omit<Line, 'textColour'> & Partial<Line>;
+  /** For the top of the line's own screen. */
+  heading?: boolean;
 }
 
 /** A line's badge, name and incident mark. It fills the row that it stands in. */
-export const LineName = ({ line }: Props): ReactElement => {
+export const LineName = ({ line, heading }: Props): ReactElement => {
   const { isHuge } = useTextScale();
   return (
-    <View style={[styles.line, isHuge ? styles.stacked : styles.across]}>
+    <View
+      style={[styles.line, isHuge || heading ? styles.stacked : styles.across]}
+    >
       <LineBadge {...line} />
       <View style={styles.words}>
-        <AppText variant="strong">{line.name}</AppText>
+        <AppText {...(heading ? HEADING : { variant: 'strong' })}>
+          {line.name}
+        </AppText>
         <IncidentMark lineId={line.id} />
       </View>
     </View>

@@ -1,4 +1,9 @@
-import type { Boards, LineBoard, StopBoard } from '@badator/contract';
+import {
+  DEFAULT_BOARD_COUNT,
+  type Boards,
+  type LineBoard,
+  type StopBoard,
+} from '@badator/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useBoards } from '@/hooks/queries/useBoards';
@@ -16,6 +21,8 @@ export const useFavouriteBoards = (): FavouriteBoards => {
   const query = useBoards({
     stopIds: stops.map(({ stopId }) => stopId),
     lineIds: lines.map(({ lineId }) => lineId),
+    // One to spare, for when a bus leaves between two refreshes.
+    count: DEFAULT_BOARD_COUNT + 1,
   });
 
   return {

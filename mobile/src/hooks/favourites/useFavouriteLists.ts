@@ -25,6 +25,7 @@ export interface FavouriteList<Item, Subject = never> {
   add: (subject: Subject) => void;
   /** Offers to undo it. */
   remove: (item: Item) => void;
+  /** Says where it ends up, which past either end is where it was. */
   move: (from: number, to: number) => void;
 }
 
@@ -67,8 +68,8 @@ const useFavouriteList = <Item, Subject>(
         },
       });
     },
-    move: (from, to) => {
-      if (from === to) return;
+    move: (from, wanted) => {
+      const to = wanted in items ? wanted : from;
       dispatch(kind.moved({ from, to }));
       announce(
         t('spoken.moved', {

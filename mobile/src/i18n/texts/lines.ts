@@ -3,6 +3,7 @@ import { defineTexts } from '../defineTexts';
 export const lines = defineTexts({
   en: {
     filter: 'Line number or name',
+    filterHint: 'Search lines',
     count_one: '{{count}} line',
     count_other: '{{count}} lines',
     noMatch: 'No line matches',
@@ -18,6 +19,7 @@ export const lines = defineTexts({
   },
   es: {
     filter: 'Número o nombre de la línea',
+    filterHint: 'Buscar líneas',
     count_one: '{{count}} línea',
     count_other: '{{count}} líneas',
     noMatch: 'Ninguna línea coincide',
@@ -33,6 +35,7 @@ export const lines = defineTexts({
   },
   eu: {
     filter: 'Linearen zenbakia edo izena',
+    filterHint: 'Bilatu lineak',
     count_one: 'Linea {{count}}',
     count_other: '{{count}} linea',
     noMatch: 'Ez dago bat datorren linearik',

@@ -35,7 +35,7 @@ export const settings = defineTexts({
   eu: {
     language: 'Hizkuntza',
     textSize: 'Testuaren tamaina',
-    systemText: 'Sistemarena bezalakoa',
+    systemText: 'Sistemarena',
     largerText: 'Handiagoa',
     notifications: 'Jakinarazpenak',
     pushEnabled: 'Jakinarazi ohar berriak',

@@ -25,13 +25,13 @@ export const EditControls = <Item,>({
       <IconButton
         icon="arrow-up"
         label={t('spoken.moveUp', { name })}
-        disabled={index === 0}
+        style={index === 0 && styles.spent}
         onPress={() => list.move(index, index - 1)}
       />
       <IconButton
         icon="arrow-down"
         label={t('spoken.moveDown', { name })}
-        disabled={index === list.items.length - 1}
+        style={index === list.items.length - 1 && styles.spent}
         onPress={() => list.move(index, index + 1)}
       />
       <IconButton
@@ -47,5 +47,7 @@ export const EditControls = <Item,>({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', paddingHorizontal: space.xs },
+  // Not disabled: that would take the focus away as the card reaches the end.
+  spent: { opacity: 0.35 },
   apart: { marginLeft: 'auto' },
 });

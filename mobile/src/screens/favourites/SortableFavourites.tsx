@@ -74,6 +74,7 @@ export const SortableFavourites = <Item extends { id: string }>({
         rowGap={space.md}
         overDrag="vertical"
         dragActivationDelay={0}
+        dragActivationFailOffset={TOUCH_TARGET}
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         inactiveItemOpacity={0.7}

@@ -9,7 +9,7 @@ const TOPICS = [
   { name: 'planning', icon: 'navigate-outline' },
   { name: 'favourites', icon: 'star-outline' },
   { name: 'scan', icon: 'qr-code-outline' },
-  { name: 'notices', icon: 'notifications-outline' },
+  { name: 'notices', icon: 'megaphone-outline' },
   { name: 'languages', icon: 'language-outline' },
 ] as const;
 

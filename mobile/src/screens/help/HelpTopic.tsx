@@ -59,5 +59,5 @@ export const HelpTopic = ({ name, icon }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  paragraphs: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  paragraphs: { gap: space.md, padding: space.lg, paddingTop: space.sm },
 });

@@ -47,7 +47,7 @@ export const LineDetailScreen = ({
 
 const styles = StyleSheet.create({
   header: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     flexDirection: 'row',
     gap: space.xs,
     paddingRight: space.sm,

@@ -1,13 +1,14 @@
 import type { LineDetail } from '@badator/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Segments } from '@/components/ui/Segments';
 import { StatusPanel } from '@/components/ui/StatusPanel';
+import { space } from '@/theme';
 
 import { RouteStop } from './RouteStop';
 
@@ -42,7 +43,7 @@ export const LineRoute = ({ line }: Props): ReactElement => {
         onChange={(value) => setChosen(Number(value))}
       />
       <Card rows>
-        <View>
+        <View style={styles.stops}>
           {stops.map((stop, index) => (
             <RouteStop
               // A loop calls at a stop twice.
@@ -58,3 +59,7 @@ export const LineRoute = ({ line }: Props): ReactElement => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  stops: { paddingVertical: space.sm },
+});

@@ -50,6 +50,7 @@ export const LinesScreen = (): ReactElement => {
     <Page scroll={false} top={<OfflineBar updatedAt={query.dataUpdatedAt} />}>
       <TextField
         label={t('filter')}
+        placeholder={t('filterHint')}
         value={typed}
         onChangeText={setTyped}
         inputMode="search"

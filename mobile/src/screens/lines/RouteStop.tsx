@@ -2,84 +2,93 @@ import type { LineStop } from '@badator/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePlaceWords } from '@/components/places/usePlaceWords';
-import { useLinePaint } from '@/components/transit/LineBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
-import { corner, makeStyles, space } from '@/theme';
+import { space, usePalette, useTextScale } from '@/theme';
+import { joinFacts } from '@/utils/joinFacts';
+
+import { Track } from './Track';
 
 interface Props {
-  stop: LineStop;
+  stops: LineStop[];
+  index: number;
   colour: string;
-  first: boolean;
-  last: boolean;
 }
 
-/** One stop on a line's diagram. */
+/** Whether the usual trip has a stop before this row, and another from it on. */
+const usualTripRunsInto = (stops: LineStop[], row: number): boolean =>
+  [stops.slice(0, row), stops.slice(row)].every((part) =>
+    part.some(({ branch }) => !branch),
+  );
+
+/** One stop on a line's diagram. A branch runs on a side track, named at its first stop. */
 export const RouteStop = memo(
-  ({ stop, colour, first, last }: Props): ReactElement => {
+  ({ stops, index, colour }: Props): ReactElement => {
     const { t } = useTranslation('lines');
-    const styles = useStyles();
     const navigation = useNavigation();
-    const { borderColor } = useLinePaint(colour);
-    const painted = { backgroundColor: borderColor };
+    const palette = usePalette();
+    const { isHuge } = useTextScale();
     const { details } = usePlaceWords();
+    const stop = stops[index];
+    const afterBranch = Boolean(stops[index - 1]?.branch);
 
     return (
       <Tappable
         testID="route-stop"
+        label={joinFacts(
+          [stop.label, details(stop), stop.branch && t('branch')],
+          ', ',
+        )}
         style={styles.row}
         onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
       >
-        <View style={styles.diagram}>
-          <View style={[styles.rail, !first && painted]} />
-          <View
-            style={[
-              styles.dot,
-              { borderColor },
-              (first || last) && painted,
-              stop.branch && styles.minor,
-            ]}
+        <Track
+          colour={colour}
+          above={usualTripRunsInto(stops, index)}
+          below={usualTripRunsInto(stops, index + 1)}
+          calls={!stop.branch}
+        />
+        {stop.branch && (
+          <Track
+            colour={palette.outline}
+            above={afterBranch}
+            below={Boolean(stops[index + 1]?.branch)}
+            calls
           />
-          <View style={[styles.rail, !last && painted]} />
-        </View>
+        )}
         <View style={styles.words}>
+          {stop.branch && !afterBranch && (
+            <Pill icon="git-branch-outline" label={t('branch')} />
+          )}
           <AppText variant={stop.branch ? 'body' : 'strong'}>
             {stop.label}
           </AppText>
           <AppText variant="caption" tone="muted">
             {details(stop)}
           </AppText>
-          {stop.branch && (
-            <Pill icon="git-branch-outline" label={t('branch')} />
-          )}
         </View>
-        <Icon name="chevron-forward" size={18} tone="muted" />
+        {!isHuge && <Icon name="chevron-forward" size={18} tone="muted" />}
       </Tappable>
     );
   },
 );
 
-const useStyles = makeStyles((palette) => ({
+const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: space.md,
+    gap: space.xs,
     paddingHorizontal: space.lg,
   },
-  diagram: { alignItems: 'center', alignSelf: 'stretch', width: space.lg },
-  rail: { flex: 1, width: space.xs },
-  dot: {
-    backgroundColor: palette.card,
-    borderRadius: corner.pill,
-    borderWidth: space.xs,
-    height: space.lg,
-    width: space.lg,
+  words: {
+    flex: 1,
+    gap: space.xs / 2,
+    paddingLeft: space.sm,
+    paddingVertical: space.sm,
   },
-  minor: { borderWidth: space.xs / 2, height: space.md, width: space.md },
-  words: { flex: 1, gap: space.xs / 2, paddingVertical: space.sm },
-}));
+});

@@ -47,7 +47,9 @@ export const NoticeCard = memo((props: NoticeProps): ReactElement => {
             <LineBadge
               key={id}
               code={code}
-              {...(stale ? { colour: palette.muted } : colours)}
+              {...(stale
+                ? { colour: palette.mutedTint, textColour: palette.muted }
+                : colours)}
             />
           ))}
           {lines.length > MAX_BADGES && (
