@@ -51,9 +51,30 @@ describe('the web app', () => {
         .get(BUNDLE)
         .set('Accept-Encoding', encoding)
         .expect('Content-Encoding', encoding)
+        .expect('Content-Type', /javascript/)
         .expect('Vary', /Accept-Encoding/)
         .expect('Cache-Control', 'public, max-age=31536000, immutable')
         .expect(200, FILES[BUNDLE]);
+    },
+  );
+
+  it('sends a bundle as it is to a client that takes no compression', async () => {
+    const { headers } = await api.agent
+      .get(BUNDLE)
+      .set('Accept-Encoding', 'identity')
+      .expect(200, FILES[BUNDLE]);
+    expect(headers).not.toHaveProperty('content-encoding');
+  });
+
+  it.each([{ Range: 'bytes=900-' }, { 'If-Match': '"other"' }])(
+    'refuses %j as JSON',
+    async (headers) => {
+      const { body } = await api.agent
+        .get('/favicon.ico')
+        .set(headers)
+        .expect('Cache-Control', 'no-store');
+      expect(body.code).toBe('invalid_request');
+      await api.agent.get('/').set(headers).expect(400);
     },
   );
 
