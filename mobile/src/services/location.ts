@@ -16,7 +16,7 @@ const FIX_OPTIONS: Location.LocationOptions & PositionOptions = {
   maximumAge: 30_000,
 };
 
-export type LocationOutcome =
+type LocationOutcome =
   | { kind: 'precise' | 'coarse'; position: Coordinates }
   | { kind: 'denied' | 'switchedOff' | 'noFix' };
 

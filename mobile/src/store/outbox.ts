@@ -26,7 +26,7 @@ const wentUnanswered = (error: unknown): boolean =>
  * Sends queued feedback and erasures. One request runs at a time, so an erasure
  * cannot overtake a message that is on its way.
  */
-export interface Outbox {
+interface Outbox {
   /** Resolves once all that is due has been tried. */
   flush: () => Promise<void>;
   start: (onGivingUp: () => void) => Unsubscribe;

@@ -7,7 +7,7 @@ import { stateRestored } from './rootReducer';
 import type { AppStore } from './store';
 import { SLICE_SCHEMAS, STORED_SLICES, type StoredSlice } from './storedSlices';
 
-export interface Persistence {
+interface Persistence {
   /** Fills the store from the device. Never rejects. */
   restore: () => Promise<void>;
   /** Resolves to whether the slice, as it is now, is on the device. */

@@ -24,7 +24,7 @@ import { useServerClock } from './useServerClock';
 import { useServerNow } from './useServerNow';
 
 /** Times in the network's zone and the app's language, whatever the device's are. */
-export interface NetworkTime {
+interface NetworkTime {
   /** For the contract's wall-clock functions. */
   offsets: ZoneOffset[];
   /** `08:05` */

@@ -76,7 +76,10 @@ export const useFeedbackForm = (): FeedbackForm => {
     progress,
     isMessageValid: isValidMessage(message),
     isEmailValid: !consent || isValidEmail(replyEmail.trim()),
-    edit: (change) => dispatch(draftEdited(change)),
+    edit: (change) => {
+      dispatch(draftEdited(change));
+      if (progress.step === 'failed') setProgress({ step: 'writing' });
+    },
     submit,
     writeAnother: () => setProgress({ step: 'writing' }),
   };

@@ -18,6 +18,9 @@ const press = async (element) => {
   await settle();
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it.each([
   ['nine characters', 'x'.repeat(9), false],
   ['ten', 'x'.repeat(10), true],

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Page } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { useFeedbackForm } from '@/hooks/feedback/useFeedbackForm';
+import { useTextScale } from '@/theme';
 
 import { Confirmation } from './Confirmation';
 import { MessageField } from './MessageField';
@@ -17,6 +18,7 @@ import { SubjectPicker } from './SubjectPicker';
 
 export const FeedbackScreen = (): ReactElement => {
   const { t } = useTranslation('feedback');
+  const { isHuge } = useTextScale();
   const {
     draft,
     progress,
@@ -41,7 +43,8 @@ export const FeedbackScreen = (): ReactElement => {
           tone="danger"
           icon="alert-circle"
           title={t('failed.title')}
-          body={t('failed.body')}
+          // The footer does not scroll, and must leave room for the form.
+          body={isHuge ? undefined : t('failed.body')}
         />
       )}
       <ActionButton

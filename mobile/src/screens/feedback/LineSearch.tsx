@@ -1,13 +1,15 @@
 import type { Line } from '@badator/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryStatus } from '@/components/status/QueryStatus';
-import { LineBadge } from '@/components/transit/LineBadge';
+import { LineName } from '@/components/transit/LineName';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Tappable } from '@/components/ui/Tappable';
 import { TextField } from '@/components/ui/TextField';
 import { useLines } from '@/hooks/queries/useLines';
+import { space } from '@/theme';
 import { matchLines } from '@/utils/matchLines';
 
 const MAX_SUGGESTIONS = 5;
@@ -36,16 +38,20 @@ export const LineSearch = ({ onPick }: Props): ReactElement => {
       {matches && matches.length > 0 && (
         <Card rows>
           {matches.slice(0, MAX_SUGGESTIONS).map((line) => (
-            <ListRow
+            <Tappable
               key={line.id}
-              title={line.name}
-              leading={<LineBadge {...line} />}
-              trailing={null}
+              style={styles.row}
               onPress={() => onPick(line)}
-            />
+            >
+              <LineName line={line} />
+            </Tappable>
           ))}
         </Card>
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', padding: space.md },
+});

@@ -1,9 +1,10 @@
 import type { PlaceKind } from '@badator/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PlaceSearch } from '@/components/places/PlaceSearch';
-import { LineBadge } from '@/components/transit/LineBadge';
+import { LineName } from '@/components/transit/LineName';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,28 +25,30 @@ interface ChosenProps {
 const ChosenSubject = ({ subject, onRemove }: ChosenProps): ReactElement => {
   const { t } = useTranslation('feedback');
   const name = 'line' in subject ? subject.line.name : subject.stop.label;
-  const details =
-    'line' in subject
-      ? { leading: <LineBadge {...subject.line} /> }
-      : {
-          icon: 'bus-outline' as const,
-          subtitle: [subject.stop.town, subject.stop.code]
-            .filter(Boolean)
-            .join(' · '),
-        };
+  const remove = (
+    <IconButton
+      icon="close"
+      label={t('subject.remove', { name })}
+      onPress={onRemove}
+    />
+  );
 
+  if ('line' in subject) {
+    return (
+      <Card style={styles.line}>
+        <LineName line={subject.line} />
+        {remove}
+      </Card>
+    );
+  }
+  const { town, code } = subject.stop;
   return (
     <Card rows>
       <ListRow
-        {...details}
+        icon="bus-outline"
         title={name}
-        trailing={
-          <IconButton
-            icon="close"
-            label={t('subject.remove', { name })}
-            onPress={onRemove}
-          />
-        }
+        subtitle={[town, code].filter(Boolean).join(' · ')}
+        trailing={remove}
       />
     </Card>
   );
@@ -91,3 +94,7 @@ export const SubjectPicker = ({ value, onChange }: Props): ReactElement => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', flexDirection: 'row' },
+});

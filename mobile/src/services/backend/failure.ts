@@ -5,7 +5,7 @@ import {
 } from '@badator/contract';
 import { AxiosError, HttpStatusCode, isAxiosError } from 'axios';
 
-export type FailureKind = 'offline' | 'timeout' | 'busy' | ErrorCode;
+type FailureKind = 'offline' | 'timeout' | 'busy' | ErrorCode;
 
 /** Holds nothing of the request, whose body may say where the rider is. */
 export class RequestFailure extends Error {

@@ -7,10 +7,10 @@ import axios, {
 
 import { failureOf, RequestFailure } from './failure';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** An answer's `Date` header, between two readings of the device's clock. */
-export interface ClockReading {
+interface ClockReading {
   sentAt: number;
   serverTime: number;
   receivedAt: number;

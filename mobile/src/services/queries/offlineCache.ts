@@ -49,7 +49,7 @@ const savedAnswer = v.pipe(
 type SavedAnswer = { key: QueryKey; fetchedAt: number; answer: unknown };
 
 /** One stored value for each answer, so that a refresh writes only what it fetched. */
-export interface OfflineCache {
+interface OfflineCache {
   /** Never rejects. */
   restore: () => Promise<void>;
   start: () => Unsubscribe;
