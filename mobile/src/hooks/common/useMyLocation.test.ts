@@ -6,6 +6,9 @@ import { useMyLocation } from './useMyLocation';
 
 const position = { lat: 43.2567, lon: -2.9234 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('asks for nothing until it is tapped', async () => {
   const { result, services } = await renderAppHook(useMyLocation);
   expect(result.current.offered).toBe(true);

@@ -16,6 +16,9 @@ const erase = async () => {
   await press('Erase');
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('names the owner, the recipients and the retention, offline too', async () => {
   await storeFormat1();
   await renderApp(<PrivacyScreen />, { ...inEnglish, online: false });
