@@ -29,7 +29,7 @@ export const LineDetailScreen = ({
       {line && (
         <>
           <Card style={styles.header}>
-            <LineName line={line} />
+            <LineName heading line={line} />
             <LineStar line={line} />
           </Card>
           <NoticeSection

@@ -48,10 +48,9 @@ export const LineRoute = ({ line }: Props): ReactElement => {
             <RouteStop
               // A loop calls at a stop twice.
               key={`${index} ${stop.id}`}
-              stop={stop}
+              stops={stops}
+              index={index}
               colour={colour}
-              first={index === 0}
-              last={index === stops.length - 1}
             />
           ))}
         </View>
