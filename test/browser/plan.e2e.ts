@@ -76,7 +76,7 @@ test('acceptance check 4: Same origin and destination', async ({
   openApp,
 }) => {
   await openApp();
-  await fillPlanner(page, DEMO.villageStop.name, DEMO.villageStop.name);
+  await fillPlanner(page, DEMO.villageStop.label, DEMO.villageStop.label);
 
   await expect(page.getByRole('alert')).toHaveText(
     'Origin and destination must differ.',
