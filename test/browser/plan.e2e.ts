@@ -110,7 +110,7 @@ test('Earlier and Later carry on where the list ends', async ({
     const time = new Date(paged[start].leaves * 60_000)
       .toISOString()
       .slice(11, 16);
-    await button(page, /^Change search/).click();
+    await button(page, /Change search$/).click();
     await pickTime(page, 'Depart at', day, time);
     await search(page);
     expect(await cardsShown(page)).toEqual(paged.slice(start, start + 5));
@@ -196,7 +196,7 @@ test('the journey and the search outlive a reload', async ({
 
   await page.goto('/app/results');
   await expect(page).toHaveURL('/app/plan');
-  await button(page, 'From Bilbao to Durango').click();
+  await button(page, 'Durango From Bilbao').click();
   await expect(page.getByTestId('journey').first()).toBeVisible();
 });
 

@@ -10,9 +10,9 @@ import { Tappable } from './Tappable';
 interface Props {
   /** Its children are rows: they reach the edges, with a hairline between them. */
   rows?: boolean;
-  /** Makes the whole card one button, which `label` names. */
+  /** Makes the whole card one button. */
   onPress?: () => void;
-  label?: string;
+  phoneLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
@@ -29,7 +29,7 @@ const divided = (children: ReactNode): ReactNode =>
 export const Card = ({
   rows,
   onPress,
-  label,
+  phoneLabel,
   style,
   testID,
   children,
@@ -42,7 +42,7 @@ export const Card = ({
   };
 
   return onPress ? (
-    <Tappable label={label} onPress={onPress} {...shared} />
+    <Tappable phoneLabel={phoneLabel} onPress={onPress} {...shared} />
   ) : (
     <View {...shared} />
   );

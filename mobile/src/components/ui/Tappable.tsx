@@ -17,6 +17,11 @@ export interface TappableProps extends Omit<
 > {
   /** What a screen reader says. Without it, the text inside is read. */
   label?: string;
+  /**
+   * A label that rewords the text inside, for phones only: in a browser, voice
+   * control finds a button by the words that it shows (WCAG 2.5.3).
+   */
+  phoneLabel?: string;
   onPress: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
@@ -38,6 +43,7 @@ const spaceBarFor = (role: Role, press: () => void): object | false =>
 /** The base of all that is pressed: a role, a thumb's room and a ripple. */
 export const Tappable = ({
   label,
+  phoneLabel = label,
   role = 'button',
   style,
   children,
@@ -46,7 +52,7 @@ export const Tappable = ({
   <TouchableRipple
     borderless
     role={role}
-    aria-label={label}
+    aria-label={Platform.OS === 'web' ? label : phoneLabel}
     style={[styles.target, style]}
     {...(!rest.disabled && spaceBarFor(role, rest.onPress))}
     {...rest}

@@ -35,7 +35,7 @@ export const JourneyCard = ({
   return (
     <Card
       testID={ends ? 'last-journey' : 'journey'}
-      label={joinFacts(
+      phoneLabel={joinFacts(
         [ends && between(ends.from, ends.to), words.spoken],
         '. ',
       )}

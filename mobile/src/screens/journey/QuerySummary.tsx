@@ -34,7 +34,7 @@ export const QuerySummary = ({
   return (
     <View style={styles.summary}>
       <Tappable
-        label={`${t('change')}. ${between(from, to)}. ${when}`}
+        phoneLabel={`${t('change')}. ${between(from, to)}. ${when}`}
         onPress={onChange}
         style={styles.words}
       >
@@ -42,7 +42,7 @@ export const QuerySummary = ({
         <View style={styles.when}>
           <Icon name="time-outline" size={16} tone="primary" />
           <AppText variant="caption">{when}</AppText>
-          <Icon name="pencil" size={14} tone="primary" />
+          <Icon name="pencil" label={t('change')} size={14} tone="primary" />
         </View>
       </Tappable>
       <IconButton icon="refresh" label={t('refresh')} onPress={onRefresh} />

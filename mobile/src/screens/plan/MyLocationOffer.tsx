@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { corner, space } from '@/theme';
 
 interface Props {
   locating: boolean;
@@ -12,20 +13,35 @@ interface Props {
 
 export const MyLocationOffer = ({ locating, onPress }: Props): ReactElement => {
   const { t } = useTranslation('plan');
-  const state = t(locating ? 'location.finding' : 'location.offer');
   return (
-    <Card rows>
-      <ListRow
+    <View style={styles.row}>
+      <ActionButton
+        variant="secondary"
         icon="locate"
-        title={t('location.name')}
-        subtitle={state}
         label={t('location.name')}
-        accessibilityHint={state}
-        aria-busy={locating}
-        disabled={locating}
-        trailing={locating && <ActivityIndicator aria-hidden />}
+        busy={locating}
         onPress={onPress}
+        style={styles.button}
       />
-    </Card>
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        tone="muted"
+        style={styles.state}
+      >
+        {t(locating ? 'location.finding' : 'location.offer')}
+      </AppText>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
+  button: { borderRadius: corner.pill },
+  state: { flexBasis: 120, flexGrow: 1 },
+});

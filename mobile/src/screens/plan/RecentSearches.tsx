@@ -39,7 +39,7 @@ export const RecentSearches = ({
             tone="muted"
             title={fullName(destination)}
             subtitle={t('startingAt', { from: fullName(origin) })}
-            label={between(origin, destination)}
+            phoneLabel={between(origin, destination)}
             trailing={
               locating && [origin, destination].some(isMyLocation) ? (
                 <ActivityIndicator aria-hidden />

@@ -64,7 +64,7 @@ export const PlaceStep = ({
   return isStop ? (
     <Tappable
       testID="journey-stop"
-      label={joinFacts([clockWithDay(time), deed, name, details], ', ')}
+      phoneLabel={joinFacts([clockWithDay(time), deed, name, details], ', ')}
       onPress={() => navigation.navigate('StopDetail', { stopId: place.id })}
       style={styles.target}
     >
