@@ -55,7 +55,7 @@ const SCREENS = [
   ['app/plan', 'Leave now'],
   ['app/favourites', 'Star a stop or line to see it here.'],
   ['app/scan', /code/i],
-  ['app/stop-search', /name/i],
+  ['app/stop-search', 'Stop name'],
   ['app/stop?stopId=Harbour', 'Harbour'],
   ['app/notices', 'Special services'],
   ['app/notice?noticeId=n', FARES.es],

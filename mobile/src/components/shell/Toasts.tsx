@@ -22,7 +22,7 @@ const Message = ({
 }: ToastConfigParams<ToastOptions>): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={styles.toast} testID="toast">
+    <View style={[styles.toast, !action && styles.passive]} testID="toast">
       <AppText tone="onPrimary" style={styles.text}>
         {text1}
       </AppText>
@@ -67,6 +67,7 @@ const useStyles = makeStyles((palette) => ({
     marginHorizontal: space.lg,
     padding: space.xs,
   },
+  passive: { pointerEvents: 'none' },
   text: { flex: 1, padding: space.md },
   action: {
     borderRadius: corner.sm,

@@ -53,7 +53,7 @@ export const plan = defineTexts({
     mode: {
       now: 'Salir ahora',
       departAt: 'Salir a las',
-      arriveBy: 'Llegar antes de',
+      arriveBy: 'Llegar a las',
     },
     date: 'Fecha',
     time: 'Hora',

@@ -242,7 +242,7 @@ describe('with nothing to show', () => {
     await showResults(failing(kind));
 
     expect(screen.getByText(reason)).toBeVisible();
-    expect(button(action)).toBeEnabled();
+    expect(screen.getByText(action)).toBeEnabled();
   });
 
   it('names the end that has no stop nearby', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { END_ICONS } from '@/components/places/JourneyEnds';
 import { PLACE_INPUT } from '@/components/places/placeInput';
@@ -49,6 +49,19 @@ export const EndField = ({
     else input.current?.blur();
   }, [isActive]);
 
+  // Typing replaces a place. React Native for Web would select it a moment too
+  // late, and take the first letters typed with it.
+  const focus = (): void => {
+    if (
+      place &&
+      Platform.OS === 'web' &&
+      input.current instanceof HTMLInputElement
+    ) {
+      input.current.select();
+    }
+    onFocus();
+  };
+
   const details = place && place.kind !== 'town' ? words.details(place) : '';
   // The label lies over the input, so that a tap anywhere in the box starts typing.
   const underLabel = {
@@ -78,9 +91,9 @@ export const EndField = ({
           placeholderTextColor={palette.muted}
           cursorColor={palette.primary}
           returnKeyType="next"
-          selectTextOnFocus
+          selectTextOnFocus={place !== null && Platform.OS !== 'web'}
           value={shown}
-          onFocus={onFocus}
+          onFocus={focus}
           onChangeText={onType}
           onSubmitEditing={onConfirm}
           style={[styles.input, shown !== '' && styles.filled, underLabel]}
