@@ -55,7 +55,7 @@ const SCREENS = [
   ['app/plan', 'Leave now'],
   ['app/favourites', 'Star a stop or line to see it here.'],
   ['app/scan', /code/i],
-  ['app/stop-search', 'Stop name'],
+  ['app/stop-search', 'Add the town to narrow it down.'],
   ['app/stop?stopId=Harbour', 'Harbour'],
   ['app/notices', 'Special services'],
   ['app/notice?noticeId=n', FARES.es],

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './tokens';
 
-export interface TextScale {
+interface TextScale {
   /** What the app multiplies its sizes by. A phone applies its own setting on top. */
   applied: number;
   /** How much larger than usual text ends up on screen. */

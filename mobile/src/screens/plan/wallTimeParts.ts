@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@badator/contract';
 
 export const PARTS = ['date', 'time'] as const;
-export type Part = (typeof PARTS)[number];
+type Part = (typeof PARTS)[number];
 
 /**
  * Every number is a wall time: its UTC fields read what the network's clocks
