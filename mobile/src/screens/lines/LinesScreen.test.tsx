@@ -94,6 +94,19 @@ describe('Line detail', () => {
     });
   });
 
+  it('tells a screen reader of every stop on a branch', async () => {
+    const stops = [
+      bilbao,
+      hospital,
+      aStop('Hilerria', { branch: true }),
+      bermeo,
+    ];
+    await open({ directions: [{ direction: 'Bermeo', stops }] });
+    expect(
+      screen.getAllByRole('button', { name: /Some buses only/ }),
+    ).toHaveLength(2);
+  });
+
   it('shows both calls of a loop at its first stop', async () => {
     await open({
       directions: [{ direction: 'Abando', stops: [bilbao, gernika, bilbao] }],

@@ -10,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { space, usePalette, useTextScale } from '@/theme';
-import { joinFacts } from '@/utils/joinFacts';
 
 import { Track } from './Track';
 
@@ -40,10 +39,12 @@ export const RouteStop = memo(
     return (
       <Tappable
         testID="route-stop"
-        label={joinFacts(
-          [stop.label, details(stop), stop.branch && t('branch')],
-          ', ',
-        )}
+        // Further along a branch, only the drawing shows that it is one.
+        label={
+          stop.branch && afterBranch
+            ? `${stop.label} ${details(stop)}, ${t('branch')}`
+            : undefined
+        }
         style={styles.row}
         onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
       >
