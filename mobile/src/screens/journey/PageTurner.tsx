@@ -7,8 +7,8 @@ import type { JourneyPages } from '@/hooks/plan/useJourneyPages';
 import { space, useTextScale } from '@/theme';
 
 const BUTTONS = [
-  { way: 'earlier', icon: 'arrow-up' },
-  { way: 'later', icon: 'arrow-down' },
+  { way: 'earlier', icon: 'chevron-back' },
+  { way: 'later', icon: 'chevron-forward' },
 ] as const;
 
 interface Props {
@@ -29,7 +29,7 @@ export const PageTurner = ({ pages }: Props): ReactElement => {
           busy={pages.turning === way}
           disabled={!pages.canTurn(way)}
           onPress={() => pages.turn(way)}
-          style={styles.button}
+          style={[styles.button, way === 'later' && styles.mirrored]}
         />
       ))}
     </View>
@@ -38,5 +38,6 @@ export const PageTurner = ({ pages }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
+  mirrored: { flexDirection: 'row-reverse' },
   button: { flex: 1, paddingHorizontal: space.xs },
 });
