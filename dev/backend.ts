@@ -11,6 +11,7 @@ interface BackendOptions {
   certificates: CertificateFiles;
   settings: BackendSettings;
   onLine?: (line: string) => void;
+  nodeFlags?: readonly string[];
 }
 
 const MAIN = fileURLToPath(new URL('../backend/dist/main.js', import.meta.url));
@@ -25,8 +26,9 @@ export const startBackend = ({
   certificates,
   settings,
   onLine,
+  nodeFlags = [],
 }: BackendOptions): Promise<Child> =>
-  startChild([MAIN], {
+  startChild([...nodeFlags, MAIN], {
     name: 'The backend',
     ready: /Listening on (https:\/\/[\d.:]+)/,
     onLine,

@@ -22,8 +22,11 @@ const gtfsTime = (seconds: number): string =>
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
 
+export const isWeekend = (day: number): boolean =>
+  [0, 6].includes(new Date(day * DAY_MS).getUTCDay());
+
 export const runsOn = ({ weekdaysOnly }: Trip, day: number): boolean =>
-  !weekdaysOnly || ![0, 6].includes(new Date(day * DAY_MS).getUTCDay());
+  !weekdaysOnly || !isWeekend(day);
 
 const serviceId = (weekdaysOnly: boolean): string =>
   weekdaysOnly ? 'weekdays' : 'daily';
