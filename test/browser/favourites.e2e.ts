@@ -260,3 +260,29 @@ test('a stop starred while the list is behind takes its place in it', async ({
     expect(third.top).toBeGreaterThan(second.bottom);
   }).toPass({ timeout: 15_000 });
 });
+
+for (const [path, lastToLoad] of [
+  ['/app/favourites', 'Nondik:'],
+  ['/app/notices', incidentLine.code],
+  ['/app/lines', incidentLine.code],
+  [`/app/line?lineId=${incidentLine.id}`, 'Gorabeherak'],
+  ['/app/settings', 'Hizkuntza'],
+]) {
+  test(`${path} is accessible in Basque, in the dark, with text at 200%`, async ({
+    page,
+    openApp,
+  }) => {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await openApp({
+      ...withFavourites([busyStop, villageStop], [incidentLine], path),
+      language: 'eu',
+    });
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+    await expect(page.getByText(lastToLoad).first()).toHaveCSS(
+      'font-size',
+      /^[23]\d/,
+    );
+    await expectAccessible(page);
+  });
+}

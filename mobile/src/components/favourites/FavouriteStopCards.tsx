@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useOnline } from '@/hooks/common/useOnline';
 import { useFavouriteBoards } from '@/hooks/favourites/useFavouriteBoards';
+import { useNotices } from '@/hooks/queries/useNotices';
 import { useStoreSelector } from '@/store/hooks';
 import { corner } from '@/theme';
 
@@ -20,15 +21,18 @@ export const FavouriteStopCards = (): ReactElement => {
   const stops = useStoreSelector((state) => state.favourites.stops);
   const boards = useFavouriteBoards();
   const online = useOnline();
+  const notices = useNotices();
+  // With no stops, the count of notices is all that Home has saved.
+  const { dataUpdatedAt } = stops.length > 0 ? boards.query : notices;
 
   return (
     <>
-      <SectionTitle>{t('yourStops')}</SectionTitle>
       {!online && (
         <View style={styles.rounded}>
-          <OfflineBar updatedAt={boards.query.dataUpdatedAt} />
+          <OfflineBar updatedAt={dataUpdatedAt} />
         </View>
       )}
+      <SectionTitle>{t('yourStops')}</SectionTitle>
       {stops.length === 0 ? (
         <Card rows>
           <ListRow icon="star-outline" title={t('homeHint')} />

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
@@ -47,13 +47,15 @@ export const SortableFavourites = <Item extends { id: string }>({
           }
           handle={
             list.items.length > 1 && (
-              <Sortable.Handle style={styles.handle}>
-                <Icon
-                  name="reorder-three"
-                  size={24}
-                  tone="muted"
-                  label={t('spoken.drag', { name: list.nameOf(item) })}
-                />
+              <Sortable.Handle>
+                <View style={styles.handle}>
+                  <Icon
+                    name="reorder-three"
+                    size={24}
+                    tone="muted"
+                    label={t('spoken.drag', { name: list.nameOf(item) })}
+                  />
+                </View>
               </Sortable.Handle>
             )
           }
@@ -74,7 +76,7 @@ export const SortableFavourites = <Item extends { id: string }>({
         rowGap={space.md}
         overDrag="vertical"
         dragActivationDelay={0}
-        dragActivationFailOffset={TOUCH_TARGET}
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         inactiveItemOpacity={0.7}
@@ -89,5 +91,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     height: TOUCH_TARGET,
     width: TOUCH_TARGET,
+    // A browser would take a quick finger for a scroll before the drag began.
+    ...(Platform.OS === 'web' && { touchAction: 'none' }),
   },
 });

@@ -80,7 +80,7 @@ describe('Line detail', () => {
     expectRows('route-stop', [
       /Abando/,
       /Geltokia/,
-      /Ospitalea.*Some buses only/,
+      /Some buses only.*Ospitalea/,
       /Lamera/,
     ]);
 
