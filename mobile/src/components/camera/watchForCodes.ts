@@ -1,6 +1,12 @@
 /** Enough to read a sticker at arm's length, and quick on a slow phone. */
 const MAX_SIDE = 640;
 const PAUSE_MS = 80;
+const PRELOAD_AFTER_MS = 3000;
+
+const loadDecoder = () => import('jsqr');
+
+// The first screen never waits for the decoder, yet it is here if the signal goes.
+setTimeout(() => loadDecoder().catch(() => undefined), PRELOAD_AFTER_MS);
 
 interface Watch {
   signal: AbortSignal;
@@ -26,9 +32,8 @@ export const watchForCodes = async (
   video: HTMLVideoElement,
   { signal, onStarted, onPayload }: Watch,
 ): Promise<void> => {
-  // Fetched only now: a sticker's link shows its stop without any decoder.
   const [{ default: decode }] = await Promise.all([
-    import('jsqr'),
+    loadDecoder(),
     video.play(),
   ]);
   const canvas = document.createElement('canvas');

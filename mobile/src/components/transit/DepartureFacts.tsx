@@ -15,18 +15,23 @@ interface Props {
 
 /** The small print under a waiting time: its clock time, and where that comes from. */
 export const DepartureFacts = ({
-  words: { scheduled, when, tag, isLive },
+  words: { day, scheduled, clock, tag, isLive },
   cancelled,
 }: Props): ReactElement => (
   <View style={styles.facts}>
+    {day && (
+      <AppText variant={clock ? 'caption' : 'label'} tone="muted">
+        {day}
+      </AppText>
+    )}
     {scheduled && (
       <AppText variant="caption" tone="muted" style={styles.struck}>
         {scheduled}
       </AppText>
     )}
-    {when && (
+    {clock && (
       <AppText variant="label" tone="muted">
-        {when}
+        {clock}
       </AppText>
     )}
     {cancelled ? (

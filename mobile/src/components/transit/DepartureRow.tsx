@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IncidentMark } from '@/components/notices/IncidentMark';
 import { AppText } from '@/components/ui/AppText';
@@ -10,9 +10,11 @@ import { useDepartureWords } from '@/hooks/stop/useDepartureWords';
 import { space, usePalette, useTextScale } from '@/theme';
 
 import { DepartureFacts } from './DepartureFacts';
+import { DepartureFigure } from './DepartureFigure';
 import { LineBadge } from './LineBadge';
 
-const MAX_FIGURE_SCALE = 1.5;
+/** A browser's screen reader reads a button's own text, so there the sentence is unseen text. */
+const IN_BROWSER = Platform.OS === 'web';
 
 interface Props extends Omit<BoardRow, 'key'> {
   /** For inside a card that is itself pressed: smaller, with no padding and no press of its own. */
@@ -31,7 +33,6 @@ export const DepartureRow = memo(
     const { lineId, cancelled, colour, textColour } = departure;
     const greyed = minutes === null || cancelled;
     const tone = greyed ? 'muted' : 'ink';
-    const figureTone = words.isLive ? 'live' : tone;
 
     const direction = (
       <AppText variant="strong" tone={tone} style={!isHuge && styles.between}>
@@ -49,24 +50,12 @@ export const DepartureRow = memo(
             />
           )}
           {!isHuge && direction}
-          <AppText
-            variant={compact ? 'heading' : 'display'}
-            tone={figureTone}
-            maxScale={MAX_FIGURE_SCALE}
-            style={[styles.figure, cancelled && styles.struck]}
-          >
-            {words.figure}
-            {words.unit && (
-              <AppText
-                variant="label"
-                tone={figureTone}
-                maxScale={MAX_FIGURE_SCALE}
-                style={styles.unit}
-              >
-                {` ${words.unit}`}
-              </AppText>
-            )}
-          </AppText>
+          <DepartureFigure
+            words={words}
+            tone={words.isLive ? 'live' : tone}
+            small={compact}
+            struck={cancelled}
+          />
         </View>
         {isHuge && direction}
         <View style={[styles.below, !isHuge && styles.toTheRight]}>
@@ -90,11 +79,18 @@ export const DepartureRow = memo(
     ) : (
       <Tappable
         testID="departure"
-        label={words.sentence}
+        phoneLabel={words.sentence}
         style={styles.row}
         onPress={() => navigation.navigate('LineDetail', { lineId })}
       >
-        {content}
+        <View aria-hidden={IN_BROWSER} style={styles.lines}>
+          {content}
+        </View>
+        {IN_BROWSER && (
+          <AppText variant="tiny" maxScale={1} style={styles.spoken}>
+            {words.sentence}
+          </AppText>
+        )}
       </Tappable>
     );
   },
@@ -102,9 +98,16 @@ export const DepartureRow = memo(
 
 const styles = StyleSheet.create({
   row: {
-    gap: space.xs / 2,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+  },
+  lines: { gap: space.xs / 2 },
+  spoken: {
+    inset: 0,
+    opacity: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    position: 'absolute',
   },
   main: {
     alignItems: 'center',
@@ -113,10 +116,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   between: { flex: 1 },
-  figure: { flexShrink: 0 },
-  // On a phone, a nested text's line height would cut off the figure.
-  unit: { lineHeight: undefined },
-  struck: { textDecorationLine: 'line-through' },
   below: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
   toTheRight: { justifyContent: 'flex-end' },
   mark: { flexGrow: 1, maxWidth: '100%' },

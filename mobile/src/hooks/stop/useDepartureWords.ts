@@ -6,12 +6,17 @@ import { useNetworkTime } from '@/hooks/common/useNetworkTime';
 import { useIncidentLines } from '@/hooks/notices/useIncidentLines';
 import { joinFacts } from '@/utils/joinFacts';
 
-export interface DepartureWords {
+interface Wait {
   /** The largest text of the row: "Now", the minutes or a clock time. */
   figure: string;
   unit?: string;
-  /** What `figure` leaves out of the day and the clock time. */
-  when: string | null;
+  /** Only while `figure` is a countdown. */
+  clock?: string;
+}
+
+export interface DepartureWords extends Wait {
+  /** Null for today. */
+  day: string | null;
   /** The timetable's time, where the bus is not keeping to it. */
   scheduled?: string;
   tag: string;
@@ -25,26 +30,25 @@ export const useDepartureWords = (
   minutes: number | null,
 ): DepartureWords => {
   const { t } = useTranslation(['stop', 'journey']);
-  const { clock, day, clockWithDay } = useNetworkTime();
+  const { clock, day } = useNetworkTime();
   const hasIncident = useIncidentLines().has(departure.lineId);
   const { time, scheduledTime, cancelled, realtime } = departure;
 
   const isLive = realtime && !cancelled && minutes !== null;
+  const due = clock(time);
   const scheduled =
-    clock(scheduledTime) === clock(time) ? undefined : clock(scheduledTime);
+    clock(scheduledTime) === due ? undefined : clock(scheduledTime);
 
-  const describeWait = () => {
-    const when = clockWithDay(time);
+  const describeWait = (): Wait & { spoken: string } => {
     if (minutes === null || minutes >= minutesInHour || cancelled) {
-      const at = t('spoken.at', { time: clock(time) });
-      const spoken = joinFacts([day(time), at], ' ');
-      return { figure: clock(time), when: day(time), spoken };
+      const spoken = joinFacts([day(time), t('spoken.at', { time: due })], ' ');
+      return { figure: due, spoken };
     }
     if (minutes === 0) {
-      return { figure: t('now'), when, spoken: t('spoken.now') };
+      return { figure: t('now'), clock: due, spoken: t('spoken.now') };
     }
-    const spoken = t('spoken.inMinutes', { count: minutes, time: clock(time) });
-    return { figure: String(minutes), unit: t('min'), when, spoken };
+    const spoken = t('spoken.inMinutes', { count: minutes, time: due });
+    return { figure: String(minutes), unit: t('min'), clock: due, spoken };
   };
 
   const describeSource = (): string => {
@@ -65,5 +69,5 @@ export const useDepartureWords = (
     hasIncident && t('spoken.incident'),
   ];
   const sentence = `${joinFacts(clauses, ', ')}.`;
-  return { ...wait, scheduled, tag, isLive, sentence };
+  return { ...wait, day: day(time), scheduled, tag, isLive, sentence };
 };

@@ -1,5 +1,7 @@
 import type { Departure, StopDetail, StopRef } from '@badator/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDepartures } from '@/hooks/queries/useDepartures';
@@ -17,6 +19,15 @@ interface StopDetailState {
   refresh: () => Promise<void>;
 }
 
+/** Names the stop in a browser's tab and bookmarks, and leaves the header as it is. */
+const usePageTitle = (stopName: string | undefined): void => {
+  const navigation = useNavigation();
+  const headerTitle = useTranslation().t('screens.StopDetail');
+  useEffect(() => {
+    navigation.setOptions({ headerTitle, title: stopName ?? headerTitle });
+  }, [navigation, headerTitle, stopName]);
+};
+
 export const useStopDetail = (ref: StopRef): StopDetailState => {
   const { t } = useTranslation('stop');
   const stop = useStop(ref);
@@ -24,6 +35,7 @@ export const useStopDetail = (ref: StopRef): StopDetailState => {
   // The rows need these two. Asked for now, they cost no second round trip.
   const notices = useNotices();
   useNetwork();
+  usePageTitle(stop.data?.label);
 
   // A saved stop may have left the timetable since.
   const gone = [stop.error, departures.error].find(

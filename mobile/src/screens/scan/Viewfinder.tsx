@@ -30,8 +30,8 @@ export const Viewfinder = ({ torch, busy, children }: Props): ReactElement => {
 
   return (
     <View testID="viewfinder" style={[styles.finder, { height }]}>
-      {children}
-      <View style={styles.guide}>
+      <View style={styles.picture}>
+        {children}
         <View style={[styles.frame, { height: side, width: side }]}>
           {TURNS.map((rotate) => (
             <View
@@ -69,16 +69,16 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: corner.lg,
     overflow: 'hidden',
   },
-  guide: {
+  picture: {
     alignItems: 'center',
     flex: 1,
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
   // Its shadow dims all that lies outside it.
   frame: {
     borderRadius: corner.lg,
     boxShadow: `0 0 0 ${COLUMN_WIDTH}px ${palette.scrim}`,
+    pointerEvents: 'none',
   },
   turned: { inset: -space.xs, position: 'absolute' },
   bracket: {
