@@ -1,6 +1,7 @@
 import type { Journey } from '@badator/contract';
 
 import { metresBetween } from '../common/geo.js';
+import type { Region } from '../timetable/timetable.types.js';
 import { hasLongWait } from './changes.js';
 import { alightAtChosenStop, boardAtChosenStop } from './chosen-stops.js';
 import {
@@ -15,6 +16,7 @@ import { stopOf } from './network/runs.js';
 import { Offers, type Offer } from './offers.js';
 import { FORWARD, inOrder, minuteOf, type Direction } from './search/labels.js';
 import type { Step } from './search/range-search.js';
+import { MINUTES_PER_TRANSFER } from './shortlist.js';
 import { SAME_PLACE_METRES, walkSeconds } from './walking.js';
 
 const MAX_WALK_SEC = 20 * 60;
@@ -57,10 +59,7 @@ const walkTimes = (search: Search): [number, number] | null => {
 };
 
 /** Where one stop is in reach of both ends, the scans count a ride out and back as a journey. */
-const endsWhereItBegan = (
-  { region }: Search,
-  itinerary: Itinerary,
-): boolean => {
+const endsWhereItBegan = (region: Region, itinerary: Itinerary): boolean => {
   const { stops } = region.timetable;
   const [first] = itinerary.legs;
   const last = lastLegOf(itinerary);
@@ -71,6 +70,13 @@ const endsWhereItBegan = (
     !region.barriers.separate(boarded, alighted)
   );
 };
+
+/** A journey that may not be offered must not keep a search from finding its rivals. */
+export const gainNeeded = (region: Region, itinerary: Itinerary): number =>
+  hasLongWait(region.timetable.stops, itinerary) ||
+  endsWhereItBegan(region, itinerary)
+    ? 0
+    : MINUTES_PER_TRANSFER;
 
 const offerOf = (search: Search, found: Itinerary): Offer => {
   const { region, origin, destination, direction, earliest, latest } = search;
@@ -102,7 +108,7 @@ export const chooseJourneys = (search: Search): Journey[] => {
   );
   for (const step of steps) {
     for (const itinerary of step.found) {
-      if (!endsWhereItBegan(search, itinerary))
+      if (!endsWhereItBegan(search.region, itinerary))
         offers.add(offerOf(search, itinerary));
     }
     if (offers.areFinal(step)) break;

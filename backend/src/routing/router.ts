@@ -2,7 +2,7 @@ import type { Journey, Place } from '@badator/contract';
 
 import type { LiveOverlay } from '../realtime/overlay.types.js';
 import type { Region } from '../timetable/timetable.types.js';
-import { chooseJourneys, type Search } from './choose-journeys.js';
+import { chooseJourneys, gainNeeded, type Search } from './choose-journeys.js';
 import { resolveEnd, type End } from './ends.js';
 import {
   buildChangeGraph,
@@ -75,6 +75,7 @@ export class Router {
       destination: this.gatesOf(destination),
       start: Math.imul(direction, time - epoch),
       limit: Math.imul(direction, farthest - epoch),
+      gainNeeded: (itinerary) => gainNeeded(region, itinerary),
     });
     return {
       region,

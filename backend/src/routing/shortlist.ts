@@ -1,6 +1,6 @@
 import { MAX_JOURNEYS } from '@badator/contract';
 
-const MINUTES_PER_TRANSFER = 10;
+export const MINUTES_PER_TRANSFER = 10;
 const MUCH_SHORTER_MINUTES = 30;
 const BEHIND_WALK_MINUTES = 30;
 

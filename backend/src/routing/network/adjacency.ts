@@ -5,11 +5,13 @@ export interface Adjacency {
   values: Int32Array;
 }
 
+type Numbers = readonly number[] | Int32Array;
+
 export const packAdjacency = (
   nodeCount: number,
-  sources: readonly number[],
-  targets: readonly number[],
-  values: readonly number[],
+  sources: Numbers,
+  targets: Numbers,
+  values: Numbers,
 ): Adjacency => {
   const packed: Adjacency = {
     first: new Int32Array(nodeCount + 1),

@@ -1,3 +1,4 @@
+import { entryOf } from '../../timetable/collections.js';
 import { groupBy } from './group-by.js';
 import type { Nodes } from './nodes.js';
 import { arrivalOf, departureOf, endOf, type Run } from './runs.js';
@@ -16,6 +17,9 @@ export interface Lane {
   /** By run: its first departure and last arrival. */
   starts: Int32Array;
   ends: Int32Array;
+  /** From `rows[rank]` on, a run's arrival and departure at each call, in seconds from its start. */
+  times: Int32Array;
+  rows: Int32Array;
 }
 
 const staysBehind = (run: Run, ahead: Run): boolean => {
@@ -33,29 +37,69 @@ const sameAccess = ({ access }: Run, other: Run): boolean =>
   access === other.access ||
   access.every((bits, call) => bits === other.access[call]);
 
-const bestPace = (runs: readonly Run[]): Int32Array => {
-  const pace = new Int32Array(runs[0].arrivals.length).fill(2 ** 30, 1);
-  for (const { arrivals, departures } of runs) {
-    for (let call = 1; call < pace.length; call++) {
-      pace[call] = Math.min(pace[call], arrivals[call] - departures[call - 1]);
+const bestPace = (times: Int32Array, callCount: number): Int32Array => {
+  const pace = new Int32Array(callCount);
+  for (let call = 1; call < callCount; call++) {
+    let hop = Infinity;
+    for (let cell = 2 * call; cell < times.length; cell += 2 * callCount) {
+      hop = Math.min(hop, times[cell] - times[cell - 1]);
     }
+    pace[call] = pace[call - 1] + hop;
   }
-  for (let call = 1; call < pace.length; call++) pace[call] += pace[call - 1];
   return pace;
 };
 
-export const laneOf = (
-  runs: readonly Run[],
-  nodes: Int32Array,
-  pace = bestPace(runs),
-): Lane => ({
-  nodes,
-  access: runs[0].access,
-  pace,
-  runs,
-  starts: new Int32Array(runs.map((run) => run.start)),
-  ends: new Int32Array(runs.map(endOf)),
-});
+/** Runs that take the same time between stops share a row. */
+const packTimes = (runs: readonly Run[]): Pick<Lane, 'times' | 'rows'> => {
+  const times: number[] = [];
+  const known = new Map<Int32Array, Map<Int32Array, number>>();
+  const rows = runs.map(({ arrivals, departures }) =>
+    entryOf(
+      entryOf(known, arrivals, () => new Map<Int32Array, number>()),
+      departures,
+      () => {
+        const row = times.length;
+        arrivals.forEach((arrival, call) =>
+          times.push(arrival, departures[call]),
+        );
+        return row;
+      },
+    ),
+  );
+  return { times: new Int32Array(times), rows: new Int32Array(rows) };
+};
+
+const laneOf = (runs: readonly Run[], nodes: Int32Array): Lane => {
+  const { times, rows } = packTimes(runs);
+  return {
+    nodes,
+    access: runs[0].access,
+    pace: bestPace(times, nodes.length),
+    runs,
+    starts: new Int32Array(runs.map((run) => run.start)),
+    ends: new Int32Array(runs.map(endOf)),
+    times,
+    rows,
+  };
+};
+
+/** The lane with only the runs that `keeps` accepts; the same object if that is all of them. */
+export const thinLane = (lane: Lane, keeps: (run: Run) => boolean): Lane => {
+  const { nodes, access, pace, runs, times } = lane;
+  if (runs.every(keeps)) return lane;
+  const kept = runs.map(keeps);
+  const isKept = (_: unknown, rank: number): boolean => kept[rank];
+  return {
+    nodes,
+    access,
+    pace,
+    runs: runs.filter(isKept),
+    starts: lane.starts.filter(isKept),
+    ends: lane.ends.filter(isKept),
+    times,
+    rows: lane.rows.filter(isKept),
+  };
+};
 
 const separateOvertakers = (runs: Run[]): Run[][] => {
   const queues: Run[][] = [];

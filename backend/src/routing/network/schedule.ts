@@ -3,7 +3,7 @@ import type { Timetable } from '../../timetable/timetable.types.js';
 import { packAdjacency, type Adjacency } from './adjacency.js';
 import { groupBy } from './group-by.js';
 import { placeLinks, type LaneLinks } from './lane-links.js';
-import { buildLanes, laneOf, type Lane } from './lanes.js';
+import { buildLanes, thinLane, type Lane } from './lanes.js';
 import type { Nodes } from './nodes.js';
 import { linkRuns, type RunLink } from './run-links.js';
 import {
@@ -18,7 +18,13 @@ import {
 export interface Schedule extends LaneLinks {
   span: Span;
   lanes: readonly Lane[];
-  /** By node: each lane that calls there, and at which call. */
+  /** By lane, and one more. Call c of a lane has the *slot* `firstSlot[lane] + c`. */
+  firstSlot: Int32Array;
+  /** By slot: the lanes' arrays of the same names, end to end. */
+  nodes: Int32Array;
+  access: Int32Array;
+  pace: Int32Array;
+  /** By node: each lane that calls there, and the call's slot. */
   calls: Adjacency;
   links: readonly RunLink[];
 }
@@ -29,24 +35,37 @@ const assemble = (
   links: readonly RunLink[],
   nodes: Nodes,
 ): Schedule => {
-  const callNodes: number[] = [];
-  const callLanes: number[] = [];
-  const callPositions: number[] = [];
-  lanes.forEach((lane, index) =>
-    lane.nodes.forEach((node, call) => {
-      if (lane.access[call] === 0) return;
-      callNodes.push(node);
-      callLanes.push(index);
-      callPositions.push(call);
-    }),
-  );
-  const calls = packAdjacency(
-    nodes.all.length,
-    callNodes,
-    callLanes,
-    callPositions,
-  );
-  return { span, lanes, calls, links, ...placeLinks(lanes, links) };
+  const firstSlot = new Int32Array(lanes.length + 1);
+  lanes.forEach((lane, index) => {
+    firstSlot[index + 1] = firstSlot[index] + lane.nodes.length;
+  });
+  const bySlot = (
+    valuesOf: (lane: Lane, index: number) => ArrayLike<number>,
+  ): Int32Array => {
+    const values = new Int32Array(firstSlot[lanes.length]);
+    lanes.forEach((lane, index) =>
+      values.set(valuesOf(lane, index), firstSlot[index]),
+    );
+    return values;
+  };
+  const slotNodes = bySlot((lane) => lane.nodes);
+  const slotLanes = bySlot((lane, index) => lane.nodes.map(() => index));
+  return {
+    span,
+    lanes,
+    firstSlot,
+    nodes: slotNodes,
+    access: bySlot((lane) => lane.access),
+    pace: bySlot((lane) => lane.pace),
+    calls: packAdjacency(
+      nodes.all.length,
+      slotNodes,
+      slotLanes,
+      slotNodes.map((_, slot) => slot),
+    ),
+    links,
+    ...placeLinks(lanes, links),
+  };
 };
 
 export const plannedSchedule = (
@@ -78,11 +97,9 @@ export const liveSchedule = (
       standIns.get(run.trip)?.find(({ day }) => day === run.day)) ||
     run;
 
-  const untouched = planned.lanes.flatMap((lane) => {
-    if (lane.runs.every((run) => current(run) === run)) return [lane];
-    const runs = lane.runs.filter((run) => current(run) === run);
-    return runs.length > 0 ? [laneOf(runs, lane.nodes, lane.pace)] : [];
-  });
+  const untouched = planned.lanes
+    .map((lane) => thinLane(lane, (run) => current(run) === run))
+    .filter(({ runs }) => runs.length > 0);
   const running = predicted.filter(
     (run) =>
       run.access.some(Boolean) &&

@@ -1,54 +1,46 @@
 import type { Lane } from '../network/lanes.js';
-import type { Run } from '../network/runs.js';
-import { FORWARD, type Direction } from './labels.js';
+import { FORWARD, NEVER, type Direction } from './labels.js';
 
-/** When a rider going in `direction` gets on `run` at `call`, as a directed time. */
+/** When a rider going in `direction` gets on a run, as a directed time. There may be no such run. */
 export const boardingTime = (
-  run: Run,
+  lane: Lane,
+  rank: number,
   call: number,
   direction: Direction,
 ): number =>
-  direction === FORWARD
-    ? run.start + run.departures[call]
-    : 0 - run.start - run.arrivals[call];
+  rank >= 0 && rank < lane.starts.length
+    ? Math.imul(
+        direction,
+        lane.starts[rank] +
+          lane.times[
+            lane.rows[rank] + 2 * call + (direction === FORWARD ? 1 : 0)
+          ],
+      )
+    : -NEVER;
 
 /** How many of the ascending `times` are before `time`. */
 const countBefore = (times: Int32Array, time: number): number => {
   let low = 0;
-  let high = times.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (times[middle] < time) low = middle + 1;
-    else high = middle;
+  for (let size = times.length; size > 1; size -= size >> 1) {
+    // The sign bit picks the half, since a branch here is guessed wrong half the time.
+    low += ((times[low + (size >> 1)] - time) >> 31) & (size >> 1);
   }
-  return low;
+  return times[low] < time ? low + 1 : low;
 };
 
-/** The rank of the first run that has not set out by `time`; just outside the lane if all have. */
-export const firstToSetOut = (
+/** The rank of the first run that can be caught at `call` at `time`; just outside the lane if none. */
+export const catchRun = (
   lane: Lane,
-  time: number,
-  direction: Direction,
-): number =>
-  direction === FORWARD
-    ? countBefore(lane.starts, time)
-    : countBefore(lane.ends, 1 - time) - 1;
-
-/** Steps from `rank` to the earliest run that can still be caught at `call`. */
-export const catchEarlier = (
-  { runs }: Lane,
-  rank: number,
   call: number,
   time: number,
   direction: Direction,
 ): number => {
-  let earlier = rank - direction;
-  while (
-    earlier >= 0 &&
-    earlier < runs.length &&
-    boardingTime(runs[earlier], call, direction) >= time
-  ) {
-    earlier -= direction;
-  }
-  return earlier + direction;
+  // One that has not set out yet can surely be caught.
+  let rank =
+    direction === FORWARD
+      ? countBefore(lane.starts, time)
+      : countBefore(lane.ends, 1 - time) - 1;
+  while (boardingTime(lane, rank - direction, call, direction) >= time)
+    rank -= direction;
+  return rank;
 };

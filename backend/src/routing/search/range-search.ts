@@ -2,7 +2,7 @@ import type { Stop } from '../../timetable/timetable.types.js';
 import type { Itinerary } from '../itinerary.js';
 import type { ChangeGraph } from '../network/change-graph.js';
 import type { Schedule } from '../network/schedule.js';
-import { BoundScan } from './bound-scan.js';
+import { BoundScan, TRANSFER_WEIGHT_SEC, type Bounds } from './bound-scan.js';
 import {
   BACKWARD,
   FORWARD,
@@ -13,13 +13,20 @@ import {
   type Direction,
   type Gate,
 } from './labels.js';
-import { TimedScan, type Window } from './timed-scan.js';
+import { TimedScan } from './timed-scan.js';
 import { Tracer } from './tracer.js';
 
-export interface Range extends Window {
+const NO_SLOT_BOUNDS = Array<null>(MAX_RIDES + 1).fill(null);
+
+export interface Range {
   schedule: Schedule;
   origin: readonly Gate[];
   destination: readonly Gate[];
+  /** Directed times: set out no earlier than `start`, and finish by `limit`. */
+  start: number;
+  limit: number;
+  /** The minutes that each further transfer must gain on a journey to be worth finding. */
+  gainNeeded(itinerary: Itinerary): number;
 }
 
 export interface Step {
@@ -30,8 +37,48 @@ export interface Step {
   finishAfter: number[];
 }
 
+/** A journey with its directed minutes. */
+interface Found {
+  setOut: number;
+  finish: number;
+  gainNeeded: number;
+  itinerary: Itinerary;
+}
+
+/** Lowers the limits, which go by number of transfers, to what would beat `found`. */
+const raiseTheBar = (
+  limits: number[],
+  transfers: number,
+  found: Found,
+  direction: Direction,
+): void => {
+  for (let more = 0; transfers + more < MAX_RIDES; more++) {
+    const gain = more === 0 ? 0 : Math.max(1, more * found.gainNeeded);
+    limits[transfers + more] = Math.min(
+      limits[transfers + more],
+      endOfMinute(found.finish - gain, direction),
+    );
+  }
+};
+
+/** The limit for ride number `ride` of at most `budget`, in the bounds' weighted seconds. */
+const weightedLimit = (
+  limits: readonly number[],
+  ride: number,
+  budget: number,
+): number => {
+  let limit = limits[ride - 1];
+  for (let more = 1; ride + more <= budget; more++) {
+    limit = Math.max(
+      limit,
+      limits[ride + more - 1] + more * TRANSFER_WEIGHT_SEC,
+    );
+  }
+  return limit;
+};
+
 /**
- * Lists, in order of setting out, every journey that no other beats on departure
+ * Lists, in order of setting out, the journeys that no other beats on departure
  * minute, arrival minute and transfers. Each step scans out for the first arrival
  * with each number of rides, then back from each arrival for its last departure.
  */
@@ -53,77 +100,93 @@ export class RangeSearch {
 
   /** The scans' memory is shared, so finish with one range before starting another. */
   *steps(range: Range): Generator<Step> {
-    const { direction, out, back } = this;
-    const { schedule, limit } = range;
-    const [near, far] = inOrder(direction, range.origin, range.destination);
-    const bounds = this.bounds.from(schedule, far);
+    const [, far] = inOrder(this.direction, range.origin, range.destination);
+    const bounds = this.bounds.from(range.schedule, far);
+    // By number of transfers. A journey stays the best until the search passes its departure.
+    let best = Array<Found | null>(MAX_RIDES).fill(null);
 
-    // By number of rides: a journey is found again until the search passes its departure.
-    const latest: { setOut: number; finish: number }[] = [];
-
-    for (let start = range.start; ;) {
-      const minutes = out.earliest(
-        schedule,
-        near,
-        far,
-        { start, limit },
-        bounds,
+    for (let { start } = range; ;) {
+      const step = this.step({ ...range, start }, bounds, best);
+      if (step.setOutAfter === Infinity) return;
+      yield step;
+      best = best.map((found) =>
+        found?.setOut === step.setOutAfter ? null : found,
       );
-      const found: Itinerary[] = [];
-      let firstSetOut = Infinity;
-
-      for (let rides = 1; rides <= MAX_RIDES; rides++) {
-        if (minutes[rides] === minutes[rides - 1]) continue;
-        if (latest[rides]?.finish !== minutes[rides]) {
-          const finish = Math.min(
-            limit,
-            endOfMinute(minutes[rides], direction),
-          );
-          back.retrace(
-            schedule,
-            far,
-            { start: 0 - finish, limit: 0 - start },
-            rides,
-            out.labels,
-          );
-          const setOut = minuteOf(
-            0 - back.labels.finish(rides, near),
-            direction,
-          );
-          const opening = Math.max(
-            start,
-            endOfMinute(setOut - 1, direction) + 1,
-          );
-          found.push(this.trace(range, rides, opening, finish));
-          latest[rides] = { setOut, finish: minutes[rides] };
-        }
-        firstSetOut = Math.min(firstSetOut, latest[rides].setOut);
-      }
-      if (firstSetOut === Infinity) return;
-      yield { found, setOutAfter: firstSetOut, finishAfter: minutes.slice(1) };
-      start = endOfMinute(firstSetOut, direction) + 1;
+      start = endOfMinute(step.setOutAfter, this.direction) + 1;
     }
   }
 
-  private trace(
-    range: Range,
-    rides: number,
-    opening: number,
-    finish: number,
-  ): Itinerary {
-    const { graph, stops, direction } = this;
+  /** Fills the gaps in `best`. */
+  private step(range: Range, bounds: Bounds, best: (Found | null)[]): Step {
+    const { direction, out } = this;
+    const { schedule, start } = range;
+    const [near] = inOrder(direction, range.origin, range.destination);
+    const limits = Array<number>(MAX_RIDES).fill(range.limit);
+    const found: Itinerary[] = [];
+    let setOutAfter = Infinity;
+    let budget = 0;
+
+    for (let rides = 1; rides <= MAX_RIDES; rides++) {
+      const transfers = rides - 1;
+      const fastest = rides < MAX_RIDES ? bounds.labels.finish(rides, near) : 0;
+      if (
+        !best[transfers] &&
+        start + fastest <= limits[transfers] + transfers * TRANSFER_WEIGHT_SEC
+      ) {
+        if (budget < rides) {
+          // Until a journey sets a limit, only a small budget of rides keeps a scan narrow.
+          budget = setOutAfter === Infinity ? rides : MAX_RIDES;
+          out.begin(schedule, near, start, limits[transfers]);
+        }
+        while (out.rides < rides) {
+          const limit =
+            weightedLimit(limits, rides, budget) +
+            (transfers - out.rides) * TRANSFER_WEIGHT_SEC;
+          out.nextRound(schedule, bounds, budget - out.rides - 1, limit);
+        }
+        best[transfers] = this.retrace(range, rides, limits[transfers]);
+        if (best[transfers]) found.push(best[transfers].itinerary);
+      }
+      if (best[transfers]) {
+        setOutAfter = Math.min(setOutAfter, best[transfers].setOut);
+        raiseTheBar(limits, transfers, best[transfers], direction);
+      }
+    }
+    return {
+      found,
+      setOutAfter,
+      finishAfter: limits.map((limit) => minuteOf(limit, direction)),
+    };
+  }
+
+  /** The outward scan's first journey of `rides` buses, setting out as late as it can. */
+  private retrace(range: Range, rides: number, limit: number): Found | null {
+    const { graph, stops, direction, out, back } = this;
     const { schedule, origin, destination } = range;
-    const [forward, backward] = inOrder(
-      direction,
-      this.out.labels,
-      this.back.labels,
+    const [near, far] = inOrder(direction, origin, destination);
+    const earliest = out.labels.finish(rides, far);
+    if (earliest > limit) return null;
+    const finish = minuteOf(earliest, direction);
+    const closing = Math.min(limit, endOfMinute(finish, direction));
+
+    // The labels of the two scans are times of day, so they meet when they add up to 0.
+    const guide = { labels: out.labels, aboard: NO_SLOT_BOUNDS };
+    back.begin(schedule, far, 0 - closing, 0 - range.start);
+    while (back.rides < rides)
+      back.nextRound(schedule, guide, rides - back.rides - 1, 0);
+    const setOut = minuteOf(0 - back.labels.finish(rides, near), direction);
+    const opening = Math.max(
+      range.start,
+      endOfMinute(setOut - 1, direction) + 1,
     );
+
+    const [forward, backward] = inOrder(direction, out.labels, back.labels);
     const [start, end] = inOrder(
       direction,
-      Math.imul(direction, opening),
-      Math.imul(direction, finish),
+      Math.abs(opening),
+      Math.abs(closing),
     );
-    return new Tracer({
+    const corridor = {
       schedule,
       graph,
       stops,
@@ -134,6 +197,13 @@ export class RangeSearch {
       rides,
       forward,
       backward,
-    }).trace();
+    };
+    const itinerary = new Tracer(corridor).trace();
+    return {
+      setOut,
+      finish,
+      gainNeeded: range.gainNeeded(itinerary),
+      itinerary,
+    };
   }
 }

@@ -1,189 +1,111 @@
+import { NONE } from '../../timetable/timetable.types.js';
 import type { ChangeGraph } from '../network/change-graph.js';
-import type { LinkedRun } from '../network/lane-links.js';
-import type { Run } from '../network/runs.js';
 import type { Schedule } from '../network/schedule.js';
-import { catchEarlier, firstToSetOut } from './catch-run.js';
-import {
-  FORWARD,
-  MAX_RIDES,
-  NEVER,
-  endOfMinute,
-  minuteOf,
-  type Direction,
-  type Gate,
-  type Labels,
-} from './labels.js';
-import { Rounds, type Rider } from './rounds.js';
+import type { Bounds } from './bound-scan.js';
+import { boardingTime, catchRun } from './catch-run.js';
+import { FORWARD, type Direction, type Gate, type Labels } from './labels.js';
+import { LaneQueue } from './lane-queue.js';
+import { Rounds } from './rounds.js';
+import { refill } from './scratch.js';
+import { ThroughBuses } from './through-buses.js';
 
-/** Directed times: set out no earlier than `start`, and finish by `limit`. */
-export interface Window {
-  start: number;
-  limit: number;
-}
-
-/** RAPTOR on the real times of the buses. */
-export class TimedScan implements Rider {
+/** RAPTOR on the real times of the buses. It allocates nothing once it has grown to size. */
+export class TimedScan {
   readonly labels: Labels;
+  /** How many rounds have been run since `begin`. */
+  rides = 0;
   private readonly rounds: Rounds;
-  private deadline = NEVER;
-  /** By linked run: whether this scan has followed it into the runs that it becomes. */
-  private followed = new Uint8Array(0);
-  /** By lane: the directed rank of the first run that this scan has stayed on board into. */
-  private bestSeated = new Int32Array(0);
+  private readonly queue = new LaneQueue();
+  private readonly throughBuses: ThroughBuses;
+  /** By slot: when the run ahead of the best one ridden so far leaves. */
+  private boardBy: Int32Array = new Int32Array(0);
 
   constructor(graph: ChangeGraph, direction: Direction) {
     this.rounds = new Rounds(graph, direction);
     this.labels = this.rounds.labels;
+    this.throughBuses = new ThroughBuses(this.rounds);
   }
 
-  /**
-   * By number of rides: the first minute in which `targets` can be reached with at
-   * most that many, or Infinity. `bounds` holds the least time still to go.
-   */
-  earliest(
-    schedule: Schedule,
-    sources: readonly Gate[],
-    targets: readonly Gate[],
-    { start, limit }: Window,
-    bounds: Labels,
-  ): number[] {
-    const { rounds } = this;
-    const { direction } = rounds;
-    const minutes = [Infinity];
-    this.begin(schedule, sources, start, limit);
-    for (let round = 1; round <= MAX_RIDES; round++) {
-      this.deadline = rounds.limit;
-      rounds.rideLanes(schedule, round, bounds.ready[MAX_RIDES - round], this);
-      const finish = this.labels.finish(round, targets);
-      const better = finish <= rounds.limit;
-      minutes.push(better ? minuteOf(finish, direction) : minutes[round - 1]);
-      // A further ride has to gain a minute.
-      if (better) rounds.limit = endOfMinute(minutes[round] - 1, direction);
-      rounds.change(round, bounds.arrived[MAX_RIDES - round]);
-    }
-    return minutes;
-  }
-
-  /** Goes back over the ground of the `opposite` scan, with `rides` buses from `start`. */
-  retrace(
-    schedule: Schedule,
-    sources: readonly Gate[],
-    { start, limit }: Window,
-    rides: number,
-    opposite: Labels,
-  ): void {
-    // The opposite labels are times of day, so the two meet when they add up to 0.
-    this.begin(schedule, sources, start, 0);
-    this.deadline = limit;
-    for (let round = 1; round <= rides; round++) {
-      this.rounds.rideLanes(
-        schedule,
-        round,
-        opposite.ready[rides - round],
-        this,
-      );
-      this.rounds.change(round, opposite.arrived[rides - round]);
-    }
-  }
-
-  ride(schedule: Schedule, laneIndex: number, entry: number): void {
-    const { rounds } = this;
-    const { direction, boardable, boarding, alighting } = rounds;
-    const lane = schedule.lanes[laneIndex];
-    const { nodes, access, runs } = lane;
-    let rank = NEVER;
-    let start = 0;
-    let times: Int32Array | null = null;
-
-    for (
-      let call = entry;
-      call >= 0 && call < nodes.length;
-      call += direction
-    ) {
-      const node = nodes[call];
-      if (times && access[call] & alighting) {
-        rounds.arrive(node, Math.imul(direction, start + times[call]));
-      }
-      const ready = boardable[node];
-      if (ready === NEVER || !(access[call] & boarding)) continue;
-      if (rank === NEVER) rank = firstToSetOut(lane, ready, direction);
-      rank = catchEarlier(lane, rank, call, ready, direction);
-      if (rank < 0 || rank >= runs.length) continue;
-      start = runs[rank].start;
-      times = this.alightingTimes(runs[rank]);
-    }
-    if (times && schedule.linked[laneIndex].length > 0) {
-      this.followLinks(schedule, laneIndex, rank);
-    }
-  }
-
-  private begin(
+  /** Between the directed times `start` and `deadline`. */
+  begin(
     schedule: Schedule,
     sources: readonly Gate[],
     start: number,
+    deadline: number,
+  ): void {
+    this.rides = 0;
+    this.rounds.begin(sources, start);
+    this.boardBy = refill(this.boardBy, schedule.nodes.length, deadline);
+    if (schedule.linkedCount > 0) this.throughBuses.begin(schedule, deadline);
+  }
+
+  /** One more ride, after which `ridesLeft` remain. See `Rounds` for `guide` and `limit`. */
+  nextRound(
+    schedule: Schedule,
+    guide: Bounds,
+    ridesLeft: number,
     limit: number,
   ): void {
-    if (this.followed.length < schedule.linkedCount) {
-      this.followed = new Uint8Array(schedule.linkedCount);
-    }
-    if (this.bestSeated.length < schedule.lanes.length) {
-      this.bestSeated = new Int32Array(schedule.lanes.length);
-    }
-    this.followed.fill(0);
-    this.bestSeated.fill(NEVER);
-    this.rounds.begin(sources, start, limit);
+    const { rounds, queue } = this;
+    rounds.limit = limit;
+    if (this.rides > 0)
+      rounds.change(this.rides, guide.labels.arrived[ridesLeft + 1]);
+    rounds.open(++this.rides, guide.labels.ready[ridesLeft]);
+
+    const aboard = guide.aboard[ridesLeft + 1];
+    queue.fill(schedule, rounds, this.boardBy, aboard);
+    for (let index = 0; index < queue.size; index++)
+      this.ride(schedule, queue.lanes[index], aboard);
   }
 
-  private alightingTimes(run: Run): Int32Array {
-    return this.rounds.direction === FORWARD ? run.arrivals : run.departures;
-  }
+  private ride(
+    schedule: Schedule,
+    laneIndex: number,
+    aboard: Int32Array | null,
+  ): void {
+    const { rounds, boardBy } = this;
+    const { direction, ready, boarding, alighting, limit } = rounds;
+    const lane = schedule.lanes[laneIndex];
+    const { nodes, access } = schedule;
+    const { times, starts, rows } = lane;
+    const firstSlot = schedule.firstSlot[laneIndex];
+    const beyond =
+      direction === FORWARD ? schedule.firstSlot[laneIndex + 1] : firstSlot - 1;
+    const last = this.queue.last[laneIndex];
+    const offCell = direction === FORWARD ? 0 : 1;
+    let rank = NONE;
 
-  /** A later bus of a lane may go on to where the first does not, so all are followed. */
-  private followLinks(schedule: Schedule, lane: number, first: number): void {
-    const linked = schedule.linked[lane];
-    const { direction } = this.rounds;
     for (
-      let rank = first;
-      rank >= 0 && rank < linked.length;
-      rank += direction
+      let slot = Math.abs(this.queue.first[laneIndex]);
+      slot !== beyond;
+      slot += direction
     ) {
-      if (!this.endsInTime(schedule, lane, rank)) break;
-      const run = linked[rank];
-      if (run) this.stayOnBoard(schedule, run);
-    }
-  }
+      const node = nodes[slot];
+      const call = slot - firstSlot;
+      let deadline = boardBy[slot];
+      if (aboard !== null) deadline = Math.min(deadline, limit - aboard[slot]);
 
-  private endsInTime(schedule: Schedule, lane: number, rank: number): boolean {
-    const { starts, ends } = schedule.lanes[lane];
-    const forward = this.rounds.direction === FORWARD;
-    return (forward ? ends[rank] : 0 - starts[rank]) <= this.deadline;
-  }
-
-  private stayOnBoard(schedule: Schedule, from: LinkedRun): void {
-    if (this.followed[from.id]) return;
-    this.followed[from.id] = 1;
-    const forward = this.rounds.direction === FORWARD;
-    for (const onward of forward ? from.next : from.previous) {
-      this.rideWhole(schedule, onward);
-      if (this.endsInTime(schedule, onward.lane, onward.rank)) {
-        this.stayOnBoard(schedule, onward);
+      if (rank !== NONE) {
+        const time = Math.imul(
+          direction,
+          starts[rank] + times[rows[rank] + 2 * call + offCell],
+        );
+        if (access[slot] & alighting) rounds.arrive(node, time);
+        // From here on this run is too late, or no better than one already ridden.
+        if (time > deadline && Math.imul(direction, slot) > last) return;
+        deadline = boardBy[slot] = Math.min(
+          deadline,
+          boardingTime(lane, rank - direction, call, direction),
+        );
       }
-    }
-  }
-
-  private rideWhole(schedule: Schedule, { lane, rank }: LinkedRun): void {
-    const { rounds } = this;
-    const { direction, alighting } = rounds;
-    if (Math.imul(direction, rank) >= this.bestSeated[lane]) return;
-    this.bestSeated[lane] = Math.imul(direction, rank);
-
-    const { nodes, access, runs } = schedule.lanes[lane];
-    const { start } = runs[rank];
-    const times = this.alightingTimes(runs[rank]);
-    for (let call = 0; call < nodes.length; call++) {
-      if (access[call] & alighting) {
-        rounds.arrive(nodes[call], Math.imul(direction, start + times[call]));
+      if (ready[node] <= deadline && access[slot] & boarding) {
+        rank = catchRun(lane, call, ready[node], direction);
+        boardBy[slot] = boardingTime(lane, rank - direction, call, direction);
+        if (rank === starts.length) rank = NONE;
       }
+      if (rank === NONE && Math.imul(direction, slot) >= last) return;
     }
+    if (schedule.linkedCount > 0)
+      this.throughBuses.follow(schedule, laneIndex, rank);
   }
 }

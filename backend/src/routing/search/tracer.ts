@@ -14,7 +14,7 @@ import {
 } from '../network/runs.js';
 import type { Schedule } from '../network/schedule.js';
 import { walkSeconds } from '../walking.js';
-import { catchEarlier, firstToSetOut } from './catch-run.js';
+import { catchRun } from './catch-run.js';
 import { FORWARD, NEVER, type Gate, type Labels } from './labels.js';
 import { bestAfter, byComfort, finalWalkOf, legsOf, type Way } from './ways.js';
 
@@ -76,15 +76,14 @@ export class Tracer {
     if (time > latest) return;
 
     const { first, targets, values } = schedule.calls;
-    for (let slot = first[node]; slot < first[node + 1]; slot++) {
-      const lane = schedule.lanes[targets[slot]];
-      const call = values[slot];
+    for (let entry = first[node]; entry < first[node + 1]; entry++) {
+      const lane = schedule.lanes[targets[entry]];
+      const call = values[entry] - schedule.firstSlot[targets[entry]];
       if (!(lane.access[call] & PICKUP)) continue;
-      let rank = firstToSetOut(lane, time, FORWARD);
-      rank = catchEarlier(lane, rank, call, time, FORWARD);
+      let rank = catchRun(lane, call, time, FORWARD);
       for (; rank < lane.runs.length; rank++) {
         if (departureOf(lane.runs[rank], call) > latest) break;
-        const way = bestAfter(this.waysFrom(targets[slot], rank, ride), call);
+        const way = bestAfter(this.waysFrom(targets[entry], rank, ride), call);
         if (way) visit(way, call);
       }
     }
