@@ -58,7 +58,7 @@ export const DepartureRow = memo(
           />
         </View>
         {isHuge && direction}
-        <View style={[styles.below, !isHuge && styles.toTheRight]}>
+        <View style={!isHuge && styles.below}>
           <View style={styles.mark}>
             {!hideLine && <IncidentMark lineId={lineId} />}
           </View>
@@ -116,7 +116,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   between: { flex: 1 },
-  below: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
-  toTheRight: { justifyContent: 'flex-end' },
-  mark: { flexGrow: 1, maxWidth: '100%' },
+  below: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  mark: { flexGrow: 1 },
 });

@@ -98,7 +98,7 @@ describe('a row', () => {
   it('past midnight carries its day', async () => {
     jest.setSystemTime(Date.parse(at('23:50', '2027-03-09')));
     await openStop([bus('00:10'), bus('01:10')]);
-    expectRow(0, '20 min', 'Tomorrow, 00:10');
+    expectRow(0, '20 min', 'Tomorrow', '00:10');
     expectRow(1, '01:10', 'Tomorrow');
   });
 
