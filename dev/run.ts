@@ -8,8 +8,12 @@ import { loadEnvFile } from '@badator/backend/config/env-file';
 import { stopLink } from '@badator/contract';
 
 import { startBackend } from './backend.js';
-import { isPrivateAddress, writeCertificates } from './certificate.js';
-import { stopChildren } from './child.js';
+import {
+  isPrivateAddress,
+  writeCertificates,
+  type CertificateFiles,
+} from './certificate.js';
+import { stopChildren, type Child } from './child.js';
 import { databaseUrl, ensureDatabase } from './database.js';
 import { DEMO } from './demo/facts.js';
 import { keepLive, writeDemo } from './demo/write.js';
@@ -48,15 +52,29 @@ const prepareDatabase = (): Promise<string> =>
                   DATABASE_URL=postgresql://USER:PASSWORD@localhost:5432/${DATABASE}`,
   );
 
-const printBackendLine = (line: string): void => {
-  if (!line.includes(' LOG [')) console.log(`backend | ${line}`);
+const startDemoBackend = async (
+  certificates: CertificateFiles,
+  origin: string,
+): Promise<Child> => {
+  const files = await writeDemo(inCache('demo'));
+  keepLive(files);
+  return startBackend({
+    certificates,
+    settings: {
+      ...files,
+      DATABASE_URL: databaseUrl(DATABASE),
+      PUBLIC_URL: origin,
+    },
+    // Warnings and errors only.
+    onLine: (line) => {
+      if (!line.includes(' LOG [')) console.log(`backend | ${line}`);
+    },
+  });
 };
 
 const run = async (): Promise<never> => {
   loadEnvFile();
   const lan = lanAddress();
-  const files = await writeDemo(inCache('demo'));
-  keepLive(files);
   const feedback = await prepareDatabase();
   const certificates = await writeCertificates(
     inCache('certificates'),
@@ -71,15 +89,7 @@ const run = async (): Promise<never> => {
   const { port } = gateway.address() as AddressInfo;
   const origin = `https://${lan ?? 'localhost'}:${port}`;
   const starting = Promise.all([
-    startBackend({
-      certificates,
-      settings: {
-        ...files,
-        DATABASE_URL: databaseUrl(DATABASE),
-        PUBLIC_URL: origin,
-      },
-      onLine: printBackendLine,
-    }),
+    startDemoBackend(certificates, origin),
     startMetro(lan && origin),
   ]).then(([backend, metro]) => ({ backend, metro }));
   routeGateway(gateway, starting, certificates.ca);
