@@ -17,6 +17,18 @@ describe('which journeys are offered', () => {
     expect(hours(arriveBy('A', 'Z', '18:30'))).toEqual([18, 17, 16, 15, 14]);
   });
 
+  it('gives the fifth place to a journey that leaves last but arrives sooner', async () => {
+    const feed = new FeedBuilder();
+    for (const minute of [10, 20, 30, 40])
+      feed.trip(`A 07:${minute}, Z 09:${minute}`);
+    for (const tens of [1, 2])
+      feed
+        .trip(`A 08:${tens}0, B 08:${tens}4`)
+        .trip(`B 08:${tens}6, Z 08:${tens}9`);
+    const arrivals = (await fromSeven(feed)).map((text) => text.slice(-5));
+    expect(arrivals).toEqual(['09:10', '09:20', '09:30', '08:19', '08:29']);
+  });
+
   it('never changes only to end up on the first bus', async () => {
     const feed = new FeedBuilder()
       .trip('A 08:00, B 08:10, C 08:50, Z 09:00')

@@ -4,8 +4,8 @@ import type { Itinerary } from './itinerary.js';
 import type { Step } from './search/range-search.js';
 import {
   isAsGood,
-  isFinalUpTo,
   lastUsefulFinish,
+  rivalsUpTo,
   shortlist,
   type Option,
 } from './shortlist.js';
@@ -40,9 +40,9 @@ export class Offers {
   }
 
   /** Whether nothing that the search has yet to find can change the answer. */
-  areFinal({ setOutAfter, finishAfter }: Step): boolean {
+  areFinal({ setOutAfter, hasAllUpTo }: Step): boolean {
     if (this.walk) {
-      return isFinalUpTo(lastUsefulFinish(this.walk), this.buses, finishAfter);
+      return hasAllUpTo(rivalsUpTo(lastUsefulFinish(this.walk), this.buses));
     }
     for (const days of [1, 2]) {
       const group = this.within(days, false);
@@ -53,7 +53,7 @@ export class Offers {
       const finishes = shortlist(group, null).map(({ finish }) => finish);
       return (
         finishes.length === MAX_JOURNEYS &&
-        isFinalUpTo(Math.max(...finishes), group, finishAfter)
+        hasAllUpTo(rivalsUpTo(Math.max(...finishes), group))
       );
     }
     return true;

@@ -1,5 +1,7 @@
 import { MAX_JOURNEYS } from '@badator/contract';
 
+import { MAX_RIDES } from './search/labels.js';
+
 export const MINUTES_PER_TRANSFER = 10;
 const MUCH_SHORTER_MINUTES = 30;
 const BEHIND_WALK_MINUTES = 30;
@@ -22,7 +24,10 @@ const fitsWithin = (other: Option, option: Option): boolean =>
 export const isAsGood = (other: Option, option: Option): boolean =>
   fitsWithin(other, option) && other.transfers <= option.transfers;
 
-const savesTransfersCheaply = (other: Option, option: Option): boolean => {
+export const savesTransfersCheaply = (
+  other: Option,
+  option: Option,
+): boolean => {
   const cost =
     Math.max(0, option.setOut - other.setOut) +
     Math.max(0, other.finish - option.finish);
@@ -68,24 +73,21 @@ export const shortlist = <T extends Option>(
     .slice(0, MAX_JOURNEYS);
 };
 
-/**
- * Whether the options that finish by `minute` are final, given that a journey with
- * n transfers that is yet to be found finishes after `finishAfter[n]`.
- */
-export const isFinalUpTo = (
+/** By number of transfers: how late a journey can finish and still matter to the options up to `minute`. */
+export const rivalsUpTo = (
   minute: number,
   options: readonly Option[],
-  finishAfter: readonly number[],
-): boolean =>
-  finishAfter.every(
-    (after, transfers) =>
-      after >= minute &&
-      !options.some(
+): number[] => {
+  const early = options.filter(({ finish }) => finish <= minute);
+  return Array.from({ length: MAX_RIDES }, (_, transfers) =>
+    Math.max(
+      minute,
+      ...early.map(
         (option) =>
-          option.finish <= minute &&
-          savesTransfersCheaply(
-            { setOut: Infinity, finish: after + 1, transfers },
-            option,
-          ),
+          option.finish +
+          MINUTES_PER_TRANSFER * (option.transfers - transfers) -
+          1,
       ),
+    ),
   );
+};

@@ -98,7 +98,7 @@ export class BoundScan {
     const forward = this.rounds.direction === FORWARD;
     for (const onward of (forward ? nextLanes : previousLanes)[lane]) {
       const entry = forward ? firstSlot[onward] : firstSlot[onward + 1] - 1;
-      this.ride(schedule, onward, entry, time);
+      if (time < this.best[entry]) this.ride(schedule, onward, entry, time);
     }
   }
 }

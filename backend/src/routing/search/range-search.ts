@@ -13,6 +13,7 @@ import {
   type Direction,
   type Gate,
 } from './labels.js';
+import { raiseTheBar, weightedLimit } from './limits.js';
 import { TimedScan } from './timed-scan.js';
 import { Tracer } from './tracer.js';
 
@@ -33,8 +34,8 @@ export interface Step {
   found: Itinerary[];
   /** Journeys not yet found set out after this directed minute. */
   setOutAfter: number;
-  /** By number of transfers: journeys not yet found finish after this directed minute. */
-  finishAfter: number[];
+  /** True only if all have been found that finish by the minute given for their number of transfers. */
+  hasAllUpTo(minutes: readonly number[]): boolean;
 }
 
 /** A journey with its directed minutes. */
@@ -44,38 +45,6 @@ interface Found {
   gainNeeded: number;
   itinerary: Itinerary;
 }
-
-/** Lowers the limits, which go by number of transfers, to what would beat `found`. */
-const raiseTheBar = (
-  limits: number[],
-  transfers: number,
-  found: Found,
-  direction: Direction,
-): void => {
-  for (let more = 0; transfers + more < MAX_RIDES; more++) {
-    const gain = more === 0 ? 0 : Math.max(1, more * found.gainNeeded);
-    limits[transfers + more] = Math.min(
-      limits[transfers + more],
-      endOfMinute(found.finish - gain, direction),
-    );
-  }
-};
-
-/** The limit for ride number `ride` of at most `budget`, in the bounds' weighted seconds. */
-const weightedLimit = (
-  limits: readonly number[],
-  ride: number,
-  budget: number,
-): number => {
-  let limit = limits[ride - 1];
-  for (let more = 1; ride + more <= budget; more++) {
-    limit = Math.max(
-      limit,
-      limits[ride + more - 1] + more * TRANSFER_WEIGHT_SEC,
-    );
-  }
-  return limit;
-};
 
 /**
  * Lists, in order of setting out, the journeys that no other beats on departure
@@ -100,30 +69,48 @@ export class RangeSearch {
 
   /** The scans' memory is shared, so finish with one range before starting another. */
   *steps(range: Range): Generator<Step> {
-    const [, far] = inOrder(this.direction, range.origin, range.destination);
+    const { direction } = this;
+    const [, far] = inOrder(direction, range.origin, range.destination);
     const bounds = this.bounds.from(range.schedule, far);
     // By number of transfers. A journey stays the best until the search passes its departure.
     let best = Array<Found | null>(MAX_RIDES).fill(null);
 
-    for (let { start } = range; ;) {
-      const step = this.step({ ...range, start }, bounds, best);
-      if (step.setOutAfter === Infinity) return;
-      yield step;
-      best = best.map((found) =>
-        found?.setOut === step.setOutAfter ? null : found,
+    for (let rest = range; ;) {
+      const limits = Array<number>(MAX_RIDES).fill(range.limit);
+      const found = this.fillGaps(best, limits, rest, bounds);
+      const setOutAfter = Math.min(
+        ...best.map((entry) => entry?.setOut ?? Infinity),
       );
-      start = endOfMinute(step.setOutAfter, this.direction) + 1;
+      if (setOutAfter === Infinity) return;
+      best = best.map((entry) =>
+        entry?.setOut === setOutAfter ? null : entry,
+      );
+      rest = { ...range, start: endOfMinute(setOutAfter, direction) + 1 };
+
+      const hasAllUpTo = (minutes: readonly number[]): boolean => {
+        const asked = minutes.map((minute) =>
+          Math.min(range.limit, endOfMinute(minute, direction)),
+        );
+        return (
+          asked.every((limit, transfers) => limit <= limits[transfers]) ||
+          this.fillGaps([], asked, rest, bounds).length === 0
+        );
+      };
+      yield { found, setOutAfter, hasAllUpTo };
     }
   }
 
-  /** Fills the gaps in `best`. */
-  private step(range: Range, bounds: Bounds, best: (Found | null)[]): Step {
+  /** Returns the journeys that it adds to `best`, and lowers `limits` to what it has searched. */
+  private fillGaps(
+    best: (Found | null)[],
+    limits: number[],
+    range: Range,
+    bounds: Bounds,
+  ): Itinerary[] {
     const { direction, out } = this;
     const { schedule, start } = range;
     const [near] = inOrder(direction, range.origin, range.destination);
-    const limits = Array<number>(MAX_RIDES).fill(range.limit);
     const found: Itinerary[] = [];
-    let setOutAfter = Infinity;
     let budget = 0;
 
     for (let rides = 1; rides <= MAX_RIDES; rides++) {
@@ -135,7 +122,7 @@ export class RangeSearch {
       ) {
         if (budget < rides) {
           // Until a journey sets a limit, only a small budget of rides keeps a scan narrow.
-          budget = setOutAfter === Infinity ? rides : MAX_RIDES;
+          budget = limits[transfers] === range.limit ? rides : MAX_RIDES;
           out.begin(schedule, near, start, limits[transfers]);
         }
         while (out.rides < rides) {
@@ -148,15 +135,10 @@ export class RangeSearch {
         if (best[transfers]) found.push(best[transfers].itinerary);
       }
       if (best[transfers]) {
-        setOutAfter = Math.min(setOutAfter, best[transfers].setOut);
         raiseTheBar(limits, transfers, best[transfers], direction);
       }
     }
-    return {
-      found,
-      setOutAfter,
-      finishAfter: limits.map((limit) => minuteOf(limit, direction)),
-    };
+    return found;
   }
 
   /** The outward scan's first journey of `rides` buses, setting out as late as it can. */
@@ -197,6 +179,7 @@ export class RangeSearch {
       rides,
       forward,
       backward,
+      boarded: back.boarded,
     };
     const itinerary = new Tracer(corridor).trace();
     return {

@@ -14,6 +14,8 @@ export class TimedScan {
   readonly labels: Labels;
   /** How many rounds have been run since `begin`. */
   rides = 0;
+  /** By lane: 1 if it has been boarded since `begin`. */
+  boarded: Int32Array = new Int32Array(0);
   private readonly rounds: Rounds;
   private readonly queue = new LaneQueue();
   private readonly throughBuses: ThroughBuses;
@@ -35,6 +37,7 @@ export class TimedScan {
   ): void {
     this.rides = 0;
     this.rounds.begin(sources, start);
+    this.boarded = refill(this.boarded, schedule.lanes.length, 0);
     this.boardBy = refill(this.boardBy, schedule.nodes.length, deadline);
     if (schedule.linkedCount > 0) this.throughBuses.begin(schedule, deadline);
   }
@@ -74,6 +77,7 @@ export class TimedScan {
     const last = this.queue.last[laneIndex];
     const offCell = direction === FORWARD ? 0 : 1;
     let rank = NONE;
+    this.boarded[laneIndex] = 1;
 
     for (
       let slot = Math.abs(this.queue.first[laneIndex]);

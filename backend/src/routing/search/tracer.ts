@@ -31,6 +31,8 @@ export interface Corridor {
   /** The scans from the origin and from the destination. A journey lies within both. */
   forward: Labels;
   backward: Labels;
+  /** By lane: 1 if the narrower of the two scans boarded it. */
+  boarded: Int32Array;
 }
 
 /**
@@ -71,19 +73,21 @@ export class Tracer {
     ride: number,
     visit: (way: Way, board: number) => void,
   ): void {
-    const { schedule, backward, rides } = this.corridor;
+    const { schedule, backward, boarded, rides } = this.corridor;
     const latest = 0 - backward.arrived[rides - ride + 1][node];
     if (time > latest) return;
 
     const { first, targets, values } = schedule.calls;
     for (let entry = first[node]; entry < first[node + 1]; entry++) {
-      const lane = schedule.lanes[targets[entry]];
-      const call = values[entry] - schedule.firstSlot[targets[entry]];
+      const index = targets[entry];
+      if (!boarded[index] && schedule.linked[index].length === 0) continue;
+      const lane = schedule.lanes[index];
+      const call = values[entry] - schedule.firstSlot[index];
       if (!(lane.access[call] & PICKUP)) continue;
       let rank = catchRun(lane, call, time, FORWARD);
       for (; rank < lane.runs.length; rank++) {
         if (departureOf(lane.runs[rank], call) > latest) break;
-        const way = bestAfter(this.waysFrom(targets[entry], rank, ride), call);
+        const way = bestAfter(this.waysFrom(index, rank, ride), call);
         if (way) visit(way, call);
       }
     }
