@@ -80,6 +80,27 @@ test('a camera allowed after a refusal starts by itself', async ({
   await expectBoardOf(page, busyStop);
 });
 
+for (const [errorName, message] of [
+  ['NotFoundError', 'No camera found'],
+  ['NotReadableError', 'The camera is not working'],
+]) {
+  test(`a browser’s ${errorName} says "${message}"`, async ({
+    page,
+    openApp,
+    camera,
+  }) => {
+    await camera.show();
+    await page.addInitScript((name) => {
+      MediaDevices.prototype.getUserMedia = () =>
+        Promise.reject(new DOMException('', name));
+    }, errorName);
+    await openApp(SCAN);
+    await expect(page.getByRole('alert')).toContainText(message);
+    await typeCode(page, busyStop.code);
+    await expectBoardOf(page, busyStop);
+  });
+}
+
 test('the camera runs only while Scan is in front', async ({
   page,
   openApp,

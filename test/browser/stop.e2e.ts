@@ -68,6 +68,18 @@ test('a board tells live, late, scheduled and cancelled buses apart in words', a
   await expectAccessible(page);
 });
 
+test('a board in Basque with text at 200% loses nothing', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ ...stickerOf(busyStop), language: 'eu' });
+  const tag = rowsOf(page).getByText('Denbora errealean').first();
+  await expect(tag).toHaveCSS('font-size', '14px');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expect(tag).toHaveCSS('font-size', '28px');
+  await expectAccessible(page);
+});
+
 test('reduced motion stills the pulse, and keeps its dot', async ({
   page,
   openApp,

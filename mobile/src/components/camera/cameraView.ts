@@ -8,7 +8,7 @@ export interface Torch {
   toggle: () => void;
 }
 
-export type CameraView =
+type CameraView =
   | { obstacle: CameraObstacle; retry?: () => void }
   | { obstacle?: undefined; picture?: ReactNode; torch?: Torch };
 

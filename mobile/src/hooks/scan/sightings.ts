@@ -1,7 +1,7 @@
 /** Longer than a shaky hand loses a code for. */
 const OUT_OF_VIEW_MS = 3000;
 
-export interface Sightings {
+interface Sightings {
   /** True for a code that has just come into view, and false for its later frames. */
   isNew: (payload: string) => boolean;
   /** Takes the codes last seen to be in view still, after a pause of the camera. */
