@@ -35,11 +35,12 @@ export const catchRun = (
   time: number,
   direction: Direction,
 ): number => {
-  // One that has not set out yet can surely be caught.
+  const { starts, ends, pace } = lane;
+  // Start from a run that can surely be caught, even at the lane's best pace.
   let rank =
     direction === FORWARD
-      ? countBefore(lane.starts, time)
-      : countBefore(lane.ends, 1 - time) - 1;
+      ? countBefore(starts, time - pace[call])
+      : countBefore(ends, 1 - time + pace[pace.length - 1] - pace[call]) - 1;
   while (boardingTime(lane, rank - direction, call, direction) >= time)
     rank -= direction;
   return rank;

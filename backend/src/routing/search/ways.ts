@@ -73,5 +73,8 @@ export const bestAfter = (
   ways.find(
     (way) =>
       way.alight > board &&
-      !ways.some((other) => other.alight > board && overshoots(way, other)),
+      !(
+        way.next &&
+        ways.some((other) => other.alight > board && overshoots(way, other))
+      ),
   );
