@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { allOf, onForegroundChange } from '@/services/deviceEvents';
+import { onTick } from '@/services/ticker';
 
 import { useServerClock } from './useServerClock';
 
@@ -10,8 +11,7 @@ export const useServerNow = (tickMs = 1000): number => {
 
   useEffect(() => {
     const tick = (): void => setDeviceNow(Date.now());
-    const timer = setInterval(tick, tickMs);
-    return allOf(onForegroundChange(tick), () => clearInterval(timer));
+    return allOf(onForegroundChange(tick), onTick(tickMs, tick));
   }, [tickMs]);
 
   return useServerClock().fromDevice(deviceNow);
