@@ -4,4 +4,9 @@ export class Clock {
   now(): number {
     return Date.now();
   }
+
+  /** Whole epoch seconds, as timetables and live data count. */
+  seconds(): number {
+    return Math.floor(this.now() / 1000);
+  }
 }

@@ -36,7 +36,7 @@ export class JourneysService {
       throw new ApiError('same_place', 'from and to are the same place.');
     }
     const { zone, firstDay, lastDay } = this.timetables.region.timetable;
-    const now = Math.floor(this.clock.now() / 1000);
+    const now = this.clock.seconds();
     const { time, arriveBy } = askedTime(query, zone, now);
     const journeys = this.router().plan(
       { from, to, time, arriveBy, now },

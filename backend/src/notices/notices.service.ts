@@ -14,7 +14,6 @@ import { Settings } from '../config/settings.js';
 import { HealthRegistry } from '../health/health-registry.js';
 import { decodeFeed } from '../realtime/feed-message.js';
 import { MAX_FEED_BYTES, Poller } from '../realtime/poller.js';
-import { secondsOn } from '../realtime/seconds.js';
 import { entryOf } from '../timetable/collections.js';
 import { TimetableService } from '../timetable/timetable.service.js';
 import type { Region } from '../timetable/timetable.types.js';
@@ -86,7 +85,7 @@ export class NoticesService implements OnApplicationBootstrap, OnModuleDestroy {
       this.lists,
       region,
       () => new NoticeList(this.draftsFor(region), region.timetable),
-    ).at(secondsOn(this.clock));
+    ).at(this.clock.seconds());
   }
 
   private draftsFor(region: Region): NoticeDraft[] {
@@ -101,7 +100,7 @@ export class NoticesService implements OnApplicationBootstrap, OnModuleDestroy {
   private async takeAlerts(bytes: Buffer): Promise<void> {
     const feed = await decodeFeed(
       bytes,
-      secondsOn(this.clock),
+      this.clock.seconds(),
       ({ alert }) => alert ?? undefined,
     );
     this.alerts = feed.items;

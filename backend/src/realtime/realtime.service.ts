@@ -13,7 +13,6 @@ import { isFresh } from './forecast.js';
 import { LiveState } from './live-state.js';
 import type { LiveOverlay } from './overlay.types.js';
 import { MAX_FEED_BYTES, Poller } from './poller.js';
-import { secondsOn } from './seconds.js';
 import { readTripReport, type TripReport } from './trip-report.js';
 
 interface RealtimeHealth extends PartHealth {
@@ -43,7 +42,7 @@ export class RealtimeService
   ) {
     this.state = timetables.derive(({ timetable }) =>
       this.feed
-        ? this.state().movedTo(timetable, secondsOn(this.clock))
+        ? this.state().movedTo(timetable, this.clock.seconds())
         : new LiveState(timetable),
     );
     if (settings.TRIP_UPDATES_SOURCE) {
@@ -69,16 +68,16 @@ export class RealtimeService
 
   /** The live data over the timetable that is being served. */
   overlay(): LiveOverlay {
-    return this.state().overlayAt(secondsOn(this.clock));
+    return this.state().overlayAt(this.clock.seconds());
   }
 
   private async decode(bytes: Buffer): Promise<void> {
-    this.feed = await decodeFeed(bytes, secondsOn(this.clock), readTripReport);
+    this.feed = await decodeFeed(bytes, this.clock.seconds(), readTripReport);
   }
 
   /** At every poll, since a timetable that went live meanwhile may lack the latest feed. */
   private async apply(): Promise<void> {
-    if (this.feed) await this.state().apply(this.feed, secondsOn(this.clock));
+    if (this.feed) await this.state().apply(this.feed, this.clock.seconds());
   }
 
   private health(): RealtimeHealth {
@@ -87,13 +86,13 @@ export class RealtimeService
     const { updates, matched } = this.state().matches;
     let { problem } = this.poller;
     if (!feed) problem ??= 'The feed has not answered yet';
-    else if (!isFresh(feed.publishedAt, secondsOn(this.clock)))
+    else if (!isFresh(feed.publishedAt, this.clock.seconds()))
       problem ??= 'The feed is stale';
     else if (updates && !matched) problem ??= 'No update matches the timetable';
     return {
       ok: !problem,
       configured: true,
-      ageSeconds: feed ? secondsOn(this.clock) - feed.publishedAt : null,
+      ageSeconds: feed ? this.clock.seconds() - feed.publishedAt : null,
       updates,
       matched,
       matchedShare: updates ? matched / updates : null,

@@ -11,7 +11,6 @@ import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import type { LiveOverlay } from '../realtime/overlay.types.js';
 import { RealtimeService } from '../realtime/realtime.service.js';
-import { secondsOn } from '../realtime/seconds.js';
 import { entryOf } from '../timetable/collections.js';
 import { describeStop, findStop, linesAt } from '../timetable/stop-lookup.js';
 import { TimetableService } from '../timetable/timetable.service.js';
@@ -41,12 +40,12 @@ export class StopsService {
     return this.current().departures(
       this.find(ref),
       minutes,
-      secondsOn(this.clock),
+      this.clock.seconds(),
     );
   }
 
   boards(query: BoardsQuery): Boards {
-    return this.current().boards(query, secondsOn(this.clock));
+    return this.current().boards(query, this.clock.seconds());
   }
 
   private find(ref: StopRef): number {

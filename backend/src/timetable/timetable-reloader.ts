@@ -56,7 +56,7 @@ export class TimetableReloader implements OnModuleInit, OnModuleDestroy {
   }
 
   private get now(): number {
-    return Math.floor(this.clock.now() / 1000);
+    return this.clock.seconds();
   }
 
   private get today(): number {
