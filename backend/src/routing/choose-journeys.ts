@@ -2,6 +2,7 @@ import type { Journey } from '@badator/contract';
 
 import { metresBetween } from '../common/geo.js';
 import type { Region } from '../timetable/timetable.types.js';
+import { withoutNeighbours, type End } from './ends.js';
 import { hasLongWait } from './changes.js';
 import { alightAtChosenStop, boardAtChosenStop } from './chosen-stops.js';
 import {
@@ -20,13 +21,15 @@ import { MINUTES_PER_TRANSFER } from './shortlist.js';
 import { SAME_PLACE_METRES, walkSeconds } from './walking.js';
 
 const MAX_WALK_SEC = 20 * 60;
+const LONG_DETOUR_SEC = 10 * 60;
 
 /** Times are in the schedule's seconds. One of `earliest` and `latest` is the time asked for. */
 export interface Search extends Setting {
   direction: Direction;
   earliest: number;
   latest: number;
-  steps: Iterable<Step>;
+  /** They are worked out as they are read, and must be read before the next call. */
+  steps(origin: End, destination: End): Iterable<Step>;
 }
 
 const askedTime = ({ direction, earliest, latest }: Search): number =>
@@ -78,13 +81,10 @@ export const gainNeeded = (region: Region, itinerary: Itinerary): number =>
     ? 0
     : MINUTES_PER_TRANSFER;
 
-const offerOf = (search: Search, found: Itinerary): Offer => {
-  const { region, origin, destination, direction, earliest, latest } = search;
-  const itinerary = alightAtChosenStop(
-    boardAtChosenStop(found, origin, earliest),
-    destination,
-    latest,
-  );
+const offerOf = (
+  { region, direction }: Search,
+  itinerary: Itinerary,
+): Offer => {
   return {
     ...inMinutes(direction, leavesAt(itinerary), arrivesAt(itinerary)),
     transfers: transfersOf(itinerary),
@@ -93,9 +93,33 @@ const offerOf = (search: Search, found: Itinerary): Offer => {
   };
 };
 
-/** Takes as many of the search's steps as it needs, and returns the journeys to show. */
+/** Takes as many of the steps between two ends as `offers` needs. */
+const collect = (
+  search: Search,
+  offers: Offers,
+  origin: End,
+  destination: End,
+): void => {
+  let [from, to] = [origin, destination];
+  for (const step of search.steps(origin, destination)) {
+    for (const found of step.found) {
+      if (endsWhereItBegan(search.region, found)) continue;
+      const boarded = boardAtChosenStop(found, origin, search.earliest);
+      const itinerary = alightAtChosenStop(boarded, destination, search.latest);
+      offers.add(offerOf(search, itinerary));
+      if (leavesAt(found) - leavesAt(itinerary) >= LONG_DETOUR_SEC)
+        from = withoutNeighbours(origin);
+      if (arrivesAt(itinerary) - arrivesAt(found) >= LONG_DETOUR_SEC)
+        to = withoutNeighbours(destination);
+    }
+    if (offers.areFinal(step)) break;
+  }
+  // A bus that passes near the chosen stop long before it calls there has hidden its rivals.
+  if (from !== origin || to !== destination) collect(search, offers, from, to);
+};
+
 export const chooseJourneys = (search: Search): Journey[] => {
-  const { direction, steps } = search;
+  const { direction } = search;
   const walk = walkTimes(search);
   const offers = new Offers(
     minuteOf(direction * askedTime(search), direction),
@@ -106,13 +130,7 @@ export const chooseJourneys = (search: Search): Journey[] => {
       itinerary: null,
     },
   );
-  for (const step of steps) {
-    for (const itinerary of step.found) {
-      if (!endsWhereItBegan(search.region, itinerary))
-        offers.add(offerOf(search, itinerary));
-    }
-    if (offers.areFinal(step)) break;
-  }
+  collect(search, offers, search.origin, search.destination);
   const picked = offers.pick();
   // Going backward, they are already in order of departure, the latest first.
   if (direction === FORWARD) picked.sort((a, b) => a.setOut - b.setOut);

@@ -52,6 +52,18 @@ describe('a stop as an end', () => {
     expect(arriveBy('A', 'B', '09:00')).toEqual(['08:00 A>B (T1) 08:38']);
   });
 
+  it('gets the direct bus, not the loop that passes nearby first', async () => {
+    const { departAt, arriveBy } = await plannerFor(
+      new FeedBuilder()
+        .stop('Near', 0)
+        .stop('B', 220)
+        .trip('A 08:00, Near 08:10, X 08:40, B 09:10')
+        .trip('A 08:00, B 08:20'),
+    );
+    expect(departAt('A', 'B', '07:00')).toEqual(['08:00 A>B (T2) 08:20']);
+    expect(arriveBy('A', 'B', '10:00')).toEqual(['08:00 A>B (T2) 08:20']);
+  });
+
   it('gives way to a walk when only that meets the time asked for', async () => {
     const { departAt, arriveBy } = await plannerFor(windingRoad());
     expect(departAt('A', 'B', '08:02')[0]).toBe(

@@ -112,3 +112,8 @@ export const resolveEnd = (
   if (place.kind === 'town') return townEnd(region, place, other, side);
   return pointEnd(region, place, side);
 };
+
+export const withoutNeighbours = (end: End): End => ({
+  ...end,
+  stops: withoutWalk(end.own),
+});

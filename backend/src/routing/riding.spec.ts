@@ -86,6 +86,7 @@ describe('changing', () => {
   });
 
   it.each([
+    ['a recommendation', 0, { min_transfer_time: 0 }, ['08:15']],
     ['a timed transfer', 1, {}, ['08:10']],
     ['a minimum time', 2, { min_transfer_time: 900 }, ['08:30']],
     ['a ban', 3, {}, []],

@@ -49,7 +49,6 @@ export class Router {
     return chooseJourneys(this.search(request, overlay));
   }
 
-  /** Its steps are worked out as they are read, and must be read before the next search. */
   search(
     { from, to, time, arriveBy, now }: RouteRequest,
     overlay: LiveOverlay,
@@ -69,14 +68,15 @@ export class Router {
       farthest - epoch,
     );
 
-    const steps = (arriveBy ? this.backward : this.forward).steps({
-      schedule,
-      origin: this.gatesOf(origin),
-      destination: this.gatesOf(destination),
-      start: Math.imul(direction, time - epoch),
-      limit: Math.imul(direction, farthest - epoch),
-      gainNeeded: (itinerary) => gainNeeded(region, itinerary),
-    });
+    const steps: Search['steps'] = (first, last) =>
+      (arriveBy ? this.backward : this.forward).steps({
+        schedule,
+        origin: this.gatesOf(first),
+        destination: this.gatesOf(last),
+        start: Math.imul(direction, time - epoch),
+        limit: Math.imul(direction, farthest - epoch),
+        gainNeeded: (itinerary) => gainNeeded(region, itinerary),
+      });
     return {
       region,
       epoch,

@@ -6,6 +6,7 @@ import {
 import { fromSide, toSide, type Node } from './nodes.js';
 
 const TIMED = 1;
+const MINIMUM_TIME = 2;
 const FORBIDDEN = 3;
 export const STAY_ON_BOARD = 4;
 export const MUST_GET_OFF = 5;
@@ -58,7 +59,8 @@ export const changeSeconds = (
 ): number | null => {
   if (rule?.type === FORBIDDEN) return null;
   if (rule?.type === TIMED) return 0;
-  return rule && rule.minSeconds !== NONE
-    ? rule.minSeconds
-    : walk + CHANGE_MARGIN_SEC;
+  if (rule?.type === MINIMUM_TIME && rule.minSeconds !== NONE)
+    return rule.minSeconds;
+  // Feeds fill min_transfer_time with 0 where they mean nothing by it.
+  return Math.max(walk + CHANGE_MARGIN_SEC, rule?.minSeconds ?? 0);
 };
