@@ -90,11 +90,13 @@ const impliedBefore = (run: KnownRun, first: number): Forecast => {
 /**
  * Publishers drop the calls that a bus has made, but some also leave out calls
  * that it has yet to reach. So a call before the first one predicted has passed
- * only if its time is over; otherwise it keeps what was known of it.
+ * only if its time is over; otherwise it keeps what was known of it, unless
+ * the feed now says NO_DATA from `noDataFrom` on.
  */
 export const withEarlierCalls = (
   latest: KnownRun,
   before: KnownRun,
+  noDataFrom: number,
   now: number,
 ): KnownRun => {
   const forecast = [...latest.forecast];
@@ -111,8 +113,9 @@ export const withEarlierCalls = (
       leftBy,
       next?.measuredAt ?? 0,
     );
+    const kept = at < noDataFrom ? known : undefined;
     forecast[at] =
-      passed ?? (known && noLaterThan(known, next?.arrival ?? Infinity));
+      passed ?? (kept && noLaterThan(kept, next?.arrival ?? Infinity));
     if (passed) skipped[at] ||= before.skipped[at];
   }
   return { ...latest, forecast, skipped };

@@ -31,6 +31,21 @@ describe('a late bus', () => {
     expect(network.board('B', '08:12:01')).toEqual(['T1 08:20']);
   });
 
+  it('goes back to the timetable where the feed then says NO_DATA', async () => {
+    const network = await liveNetwork(timetable());
+    await network.poll('08:05', [tripUpdate('T1', 'B +10')]);
+    await network.poll('08:06', [tripUpdate('T1', 'B no-data, C +10')]);
+    expect(network.board('B', '08:06')).toEqual(['T1 08:10']);
+    expect(network.board('C', '08:06')).toEqual(['T1 08:30 live']);
+  });
+
+  it('is on time again when a fresh feed is empty before it starts', async () => {
+    const network = await liveNetwork(timetable());
+    await network.poll('07:30', [tripUpdate('T1', 'A +10')]);
+    await network.poll('07:31', []);
+    expect(network.board('B', '07:31')).toEqual(['T1 08:10']);
+  });
+
   it("ages by its own timestamp before the feed's", async () => {
     const network = await liveNetwork(timetable());
     await network.poll('08:12', [
@@ -210,7 +225,7 @@ describe('a new timetable', () => {
         'B 08:15, E 08:45',
       ),
     ]);
-    await network.poll('07:31', []);
+    await network.poll('07:31', [], '07:00');
     await network.reload('07:32', renumbered('T1'));
     expect(network.board('B', '07:32')).toEqual([
       'T1 08:10 cancelled',

@@ -127,7 +127,14 @@ export class RunMemory {
       skipped: located.map((call) => call?.skipped ?? false),
       tracked: forecast.some(Boolean),
     };
-    return before ? withEarlierCalls(latest, before, now) : latest;
+    if (!before) return latest;
+    const noData = located.findIndex((call) => call?.noData);
+    return withEarlierCalls(
+      latest,
+      before,
+      noData < 0 ? Infinity : noData,
+      now,
+    );
   }
 
   private remembered(run: ScheduledRun, now: number): KnownRun | undefined {
@@ -155,7 +162,8 @@ export class RunMemory {
       (run) => !taken.has(slotOf(run)),
     );
     const wentBlank =
-      reported.size === 0 && missing.some((run) => run.forecast.some(Boolean));
+      reported.size === 0 &&
+      missing.some((run) => run.forecast.some(Boolean) && isUnderWay(run, now));
     if (wentBlank || !isFresh(feed.publishedAt, now)) return missing;
     return missing.filter((run) => run.replaces && isUnderWay(run, now));
   }
