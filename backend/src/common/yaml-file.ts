@@ -4,7 +4,6 @@ import {
   parseDocument,
   visit,
   type Document,
-  type SchemaOptions,
   type YAMLError,
 } from 'yaml';
 import { InputError } from './errors.js';
@@ -41,13 +40,12 @@ export class YamlFile {
   constructor(
     private readonly name: string,
     bytes: Uint8Array,
-    schema: SchemaOptions['schema'] = 'core',
   ) {
     const text = tidy(decodeText(bytes, name));
     this.document = parseDocument(text, {
       lineCounter: this.lines,
       prettyErrors: false,
-      schema,
+      schema: 'failsafe',
     });
     this.checkSyntax(text);
     this.content = this.document.toJS();

@@ -26,6 +26,19 @@ describe('readOwnerFile', () => {
     },
   );
 
+  it('keeps a phone number as typed, and takes a blank key for none', async () => {
+    const text = withRecipients(
+      "name: A, receives: feedback, purpose: Quejas, publicKey: ''",
+    );
+    const owner = await read(
+      text.replace('privacy@example.org', '+34900000000'),
+    );
+    expect([owner.contact, owner.recipients[0].publicKey]).toEqual([
+      '+34900000000',
+      undefined,
+    ]);
+  });
+
   it('reads recipients as people type them', async () => {
     const { recipients } = await read(
       withRecipients(

@@ -40,6 +40,10 @@ const MAX_RETENTION_DAYS = 36_500;
 const IsText = (): PropertyDecorator =>
   IsTextThat((text) => text.trim() !== '', 'must be given, as text');
 
+/** Values are read as typed, so that a phone number stays text. These spell "nothing". */
+const unlessBlank = (value: unknown): unknown =>
+  typeof value === 'string' && /^(|~|null)$/i.test(value) ? undefined : value;
+
 class Purpose implements Translated {
   @IsText() es!: string;
   @IsText() eu!: string;
@@ -77,6 +81,7 @@ export class OwnerRecipient implements Recipient {
   @Matches(/^age1[a-z\d]{58,}$/, {
     message: '$property must be an age public key, which starts with age1',
   })
+  @Transform(({ value }) => unlessBlank(value))
   publicKey?: string;
 }
 
@@ -93,11 +98,11 @@ export class Owner implements PrivacyStatement {
 
   @IsOptional()
   @IsText()
-  @Transform(({ value }) => value || undefined)
+  @Transform(({ value }) => unlessBlank(value))
   authority?: string;
 
   @IsString()
-  @Transform(({ value }) => value ?? '')
+  @Transform(({ value }) => unlessBlank(value) ?? '')
   dataCredit: string = '';
 
   @Max(MAX_RETENTION_DAYS)
@@ -113,7 +118,7 @@ export class Owner implements PrivacyStatement {
   @IsObject({ each: true })
   @ArrayMaxSize(MAX_RECIPIENTS)
   @IsArray()
-  @Transform(({ value }) => value ?? [])
+  @Transform(({ value }) => unlessBlank(value) ?? [])
   @Type(() => OwnerRecipient)
   recipients: OwnerRecipient[] = [];
 }

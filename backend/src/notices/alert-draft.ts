@@ -24,6 +24,12 @@ const CATEGORY: Partial<Record<Wire.Alert.Effect, Category>> = {
   [Effect.ADDITIONAL_SERVICE]: 'special',
 };
 
+const UNTITLED_INCIDENT: Translated = {
+  es: 'Incidencia en el servicio',
+  eu: 'Gorabehera zerbitzuan',
+  en: 'Service disruption',
+};
+
 const readText = (text?: Wire.ITranslatedString | null): Translated => {
   const versions = (text?.translation ?? [])
     .map((version) => ({
@@ -62,20 +68,22 @@ const lineIdOf = (
   );
 };
 
-/** An alert with no text at all tells a rider nothing, and gives no draft. */
+/** An alert with no text gives no draft, unless it disrupts: its lines must still be marked. */
 export const draftOfAlert = (
   alert: Wire.IAlert,
   timetable: Timetable,
 ): NoticeDraft | undefined => {
   const header = readText(alert.headerText);
   const body = readText(alert.descriptionText);
-  if (!header.es && !body.es) return undefined;
+  const category = CATEGORY[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'alert';
+  const title = [header, body].find(({ es }) => es);
+  if (!title && category !== 'incident') return undefined;
   const selectors = alert.informedEntity ?? [];
   const linesOf = (some: Wire.IEntitySelector[]): string[] =>
     some.flatMap((selector) => lineIdOf(timetable, selector) ?? []);
   return {
-    category: CATEGORY[alert.effect ?? Effect.UNKNOWN_EFFECT] ?? 'alert',
-    title: header.es ? header : body,
+    category,
+    title: title ?? UNTITLED_INCIDENT,
     body,
     lineIds: linesOf(selectors),
     wholeLineIds: linesOf(selectors.filter(({ stopId }) => !stopId)),

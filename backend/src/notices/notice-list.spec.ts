@@ -42,6 +42,27 @@ const works = (routeId: string, ...activePeriod: object[]) =>
   });
 
 describe('alerts as notices', () => {
+  it('never merges a special service into an incident with the same text', async () => {
+    const extra = alert('Obras', {
+      effect: 'ADDITIONAL_SERVICE',
+      informedEntity: [{ routeId: 'L2' }],
+    });
+    expect(await noticesOf([works('L1'), extra])).toMatchObject([
+      { category: 'incident', lineIds: ['L1'] },
+      { category: 'special', lineIds: ['L2'] },
+    ]);
+  });
+
+  it('gives an incident with no text a title', async () => {
+    const silent = alert('', {
+      effect: 'NO_SERVICE',
+      informedEntity: [{ routeId: 'L1' }],
+    });
+    expect(await noticesOf([silent])).toMatchObject([
+      { title: { en: 'Service disruption' }, lineIds: ['L1'] },
+    ]);
+  });
+
   it.each([
     ['NO_SERVICE', 'incident'],
     ['STOP_MOVED', 'incident'],

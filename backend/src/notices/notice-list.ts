@@ -1,9 +1,4 @@
-import {
-  CATEGORIES,
-  DAY_MS,
-  type Notice,
-  type Period,
-} from '@badator/contract';
+import { DAY_MS, type Notice, type Period } from '@badator/contract';
 import { createHash } from 'node:crypto';
 
 import { addTo } from '../timetable/collections.js';
@@ -16,10 +11,10 @@ const ID_LENGTH = 16;
 const NEVER_SEC = Date.UTC(2200, 0) / 1000;
 
 /** The same text has the same id at every poll, after a restart and on every server. */
-const idOf = ({ id, source, title, body }: NoticeDraft): string =>
+const idOf = ({ id, source, category, title, body }: NoticeDraft): string =>
   id ??
   createHash('sha256')
-    .update(JSON.stringify([source, title, body]))
+    .update(JSON.stringify([source, category, title, body]))
     .digest('hex')
     .slice(0, ID_LENGTH);
 
@@ -113,12 +108,8 @@ export class NoticeList {
   }
 
   private merged(id: string, drafts: NoticeDraft[], now: number): Notice[] {
-    // The list of categories starts with the gravest.
-    const category = CATEGORIES.find((name) =>
-      drafts.some((draft) => draft.category === name),
-    );
-    if (!category) return [];
-    const { title, body, source } = drafts[0];
+    if (drafts.length === 0) return [];
+    const { category, title, body, source } = drafts[0];
     const stopIds = drafts.flatMap((draft) => draft.stopIds);
     const wholeLineIds = unique(drafts.flatMap((draft) => draft.wholeLineIds));
     return [

@@ -182,7 +182,7 @@ export const parseNoticesFile = (
   region: Region,
 ): NoticesFile => {
   const reader = new NoticesReader(region);
-  const root = new TypedValue(new YamlFile(name, bytes, 'failsafe'));
+  const root = new TypedValue(new YamlFile(name, bytes));
   for (const entry of entriesOf(root)) reader.add(entry);
   const { notices, problems, unknown } = reader;
   return { notices, problems, unknown };
