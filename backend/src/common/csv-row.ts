@@ -6,7 +6,7 @@ const PADDED_QUOTES = /^"(.*)"\s+$/s;
 export class CsvRow {
   line = 0;
   private fields: readonly string[] = [];
-  private width = 0;
+  private lastColumnCanBeEmpty = false;
   private readonly columns = new Map<string, number>();
 
   constructor(
@@ -20,7 +20,13 @@ export class CsvRow {
 
   /** It has more fields than there are columns, so its values may have shifted. */
   get overflows(): boolean {
-    return this.fields.length > this.width;
+    const { fields, headings } = this;
+    // Empty ones are stray separators, unless they may be the last column pushed along.
+    return (
+      fields.length > headings.length &&
+      (this.lastColumnCanBeEmpty ||
+        fields.slice(headings.length).some((field) => field.trim()))
+    );
   }
 
   /** The trimmed value in a column named in lower case; empty if there is none. */
@@ -35,12 +41,9 @@ export class CsvRow {
   }
 
   moveTo(line: number, fields: readonly string[]): void {
-    if (this.width === 0) {
-      // Some programs end every row with a separator, but not the header.
-      const { length } = this.headings;
-      const trailing = fields.length === length + 1 && fields[length] === '';
-      this.width = trailing ? length + 1 : length;
-    }
+    this.lastColumnCanBeEmpty ||=
+      fields.length === this.headings.length &&
+      fields[fields.length - 1] === '';
     this.line = line;
     this.fields = fields;
   }

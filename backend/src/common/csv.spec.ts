@@ -105,3 +105,20 @@ describe('readCsv', () => {
     );
   });
 });
+
+describe('separators at the end of a row', () => {
+  it('are passed over', async () => {
+    expect(await read('id,name\n1,Ea\n2,Bakio,\n3,Sopela,,\n')).toEqual([
+      [2, '1', 'Ea'],
+      [3, '2', 'Bakio'],
+      [4, '3', 'Sopela'],
+    ]);
+  });
+
+  it('mark the row when they may be an empty last column, pushed along', async () => {
+    expect(await read('id,name,note\n1,Ea,\n2,Bakio, beach,\n')).toEqual([
+      [2, '1', 'Ea'],
+      [3],
+    ]);
+  });
+});

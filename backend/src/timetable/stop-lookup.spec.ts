@@ -38,6 +38,7 @@ describe('stop codes', () => {
   it.each([
     [{ code: '300' }, 'a'],
     [{ code: '0300' }, 'a'],
+    [{ code: '00300' }, '00300'],
     [{ code: '07' }, 'b'],
     [{ code: '7' }, 'c'],
     [{ code: '55' }, undefined],
@@ -53,6 +54,7 @@ describe('stop codes', () => {
       d: '55',
       e: '55',
       300: '',
+      '00300': '',
       55: '',
     }).load();
     expect(region.stopPlaces[findStop(region, ref)]?.id).toBe(id);

@@ -13,18 +13,20 @@ import {
 const described = new WeakMap<Place, Place>();
 
 /**
- * A stop's position, or NONE. A code matches exactly, then without its leading
- * zeros, then as the id of a stop that has no code of its own.
+ * A stop's position, or NONE. A code matches exactly, then as the id of a stop
+ * that has no code of its own, then without its leading zeros.
  */
 export const findStop = ({ timetable }: Region, ref: StopRef): number => {
   const { stops, stopById, stopByCode } = timetable;
   if ('id' in ref) return stopById.get(ref.id) ?? NONE;
 
-  const byCode =
-    stopByCode.get(ref.code) ?? stopByCode.get(withoutLeadingZeros(ref.code));
-  if (byCode !== undefined) return byCode;
   const byId = stopById.get(ref.code);
-  return byId !== undefined && stops[byId].code === null ? byId : NONE;
+  return (
+    stopByCode.get(ref.code) ??
+    (byId !== undefined && stops[byId].code === null ? byId : undefined) ??
+    stopByCode.get(withoutLeadingZeros(ref.code)) ??
+    NONE
+  );
 };
 
 const callsOf = ({ timetable }: Region, stop: number): PatternCall[] =>

@@ -11,14 +11,14 @@ import { Clock } from '../common/clock.js';
 import { InputError, reasonOf } from '../common/errors.js';
 import { HealthRegistry, type PartHealth } from '../health/health-registry.js';
 import { RegionWatcher } from './region-watcher.js';
-import { objectionTo, startsLater, unfinishedFiles } from './replacement.js';
+import { mayBeUnfinished, objectionTo, startsLater } from './replacement.js';
 import { movedCodes, type MovedCode } from './stop-codes.js';
 import { TimetableService } from './timetable.service.js';
 import type { Region } from './timetable.types.js';
 
 const POLL_MS = 1000;
 /** How long a feed that may be a stalled copy has to lie untouched before it is believed. */
-const DOUBTFUL_POLLS = 30;
+const DOUBTFUL_POLLS = 10;
 const MAX_CODES_LISTED = 50;
 
 interface TimetableHealth extends PartHealth {
@@ -104,9 +104,8 @@ export class TimetableReloader implements OnModuleInit, OnModuleDestroy {
   private isDue(next: Region): boolean {
     const { region } = this.timetables;
     const isDoubtful =
-      this.watcher.quietPolls < DOUBTFUL_POLLS &&
-      unfinishedFiles(region, next).length > 0;
-    return !isDoubtful && !startsLater(region, next, this.today);
+      this.watcher.quietPolls < DOUBTFUL_POLLS && mayBeUnfinished(region, next);
+    return !isDoubtful && !startsLater(region, next, this.now);
   }
 
   private async serve(next: Region): Promise<void> {
@@ -142,9 +141,10 @@ export class TimetableReloader implements OnModuleInit, OnModuleDestroy {
       loadedAt: timetable.zone.format(this.loadedAt),
       skipped: report.count,
       movedCodes: this.moved.slice(0, MAX_CODES_LISTED),
-      nextStarts: this.waiting
-        ? isoDate(this.waiting.timetable.firstDay)
-        : undefined,
+      nextStarts:
+        this.waiting && this.waiting.timetable.firstDay >= this.today
+          ? isoDate(this.waiting.timetable.firstDay)
+          : undefined,
       reloadError: this.reloadError,
     };
   }
