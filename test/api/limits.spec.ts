@@ -83,12 +83,10 @@ describe('input limits', () => {
   );
 
   it('answers an unknown route in the same shape', async () => {
-    await api.agent
-      .get('/nowhere')
-      .expect(404, {
-        statusCode: 404,
-        code: 'not_found',
-        message: 'There is no such route.',
-      });
+    await api.agent.get('/nowhere').expect(404, {
+      statusCode: 404,
+      code: 'not_found',
+      message: 'There is no such route.',
+    });
   });
 });

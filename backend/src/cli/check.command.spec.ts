@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { FeedBuilder } from '../../../test/support/feed-builder.js';
+import { tempFile } from '../../../test/support/temp-file.js';
 import { checkCommand } from './check.command.js';
 
 const NOTICE = `- id: works
@@ -67,4 +68,9 @@ it('cuts a long list short unless asked for all', async () => {
   for (let n = 1; n <= 40; n++) feed.stop(`s${n}`, 0);
   expect(await check(feed, NOTICE)).toContain('… and 11 more');
   expect(await check(feed, NOTICE, '--all')).toContain('s40');
+});
+
+it('fails on an owner file that the server would refuse', async () => {
+  vi.stubEnv('OWNER_FILE', tempFile('owner.yaml', 'network: Buses'));
+  await expect(check(village(), NOTICE)).rejects.toThrow('retentionDays');
 });

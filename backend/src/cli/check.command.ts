@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { readOwnerFile } from '../config/owner-file.js';
 import {
   DATA_SETTINGS,
   readSettings,
@@ -13,6 +14,8 @@ import { inertText } from './inert-text.js';
 const MAX_LISTED = 30;
 
 const check = async (settings: DataSettings, limit: number): Promise<void> => {
+  const { OWNER_FILE } = process.env;
+  if (OWNER_FILE) await readOwnerFile(OWNER_FILE);
   const region = await loadRegion(settings);
   const today = region.timetable.zone.dayOf(Date.now() / 1000);
   const findings = findingsIn(region);
