@@ -30,7 +30,10 @@ const Stack = createNativeStackNavigator<StackParams>();
 export const RootStack = (): ReactElement => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const scale = Math.min(useTextScale().total, MAX_TITLE_SCALE);
+  const { total, applied } = useTextScale();
+  // Android's own header multiplies by the system's text size once more.
+  const systemScale = Platform.OS === 'android' ? total / applied : 1;
+  const scale = Math.min(total, MAX_TITLE_SCALE) / systemScale;
 
   return (
     <Stack.Navigator

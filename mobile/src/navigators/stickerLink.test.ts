@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import { STOP } from '../../jest/boards';
 import { renderWholeApp } from '../../jest/renderApp';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
@@ -48,3 +49,17 @@ it.each(['/', '/?stop=', '/?stop=%E0%A4%A'])(
     expect(services.backend.stop).not.toHaveBeenCalled();
   },
 );
+
+it('opens a link once, and not again at the next launch', async () => {
+  getLinkingURL.mockReturnValue('https://bus.example.org/?stop=7');
+  clearInitialURL.mockImplementationOnce(() =>
+    getLinkingURL.mockReturnValue(null),
+  );
+  await renderWholeApp({ backend, state });
+  await screen.findByText('Getxo · Stop 7');
+  screen.unmount();
+
+  await renderWholeApp({ backend, state });
+  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  expect(screen.queryByText('Getxo · Stop 7')).toBeNull();
+});

@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 type StickerLinking = Required<
   Pick<
@@ -13,14 +13,20 @@ type StickerLinking = Required<
   >
 >;
 
+/** Android keeps the last link while the process lives, and a plain launch would reopen it. */
+const consumed = <Url>(url: Url): Url => {
+  clearInitialURL();
+  return url;
+};
+
 /** A link that names a stop opens it on top of the first screen, so that Back leads into the app. */
 export const stickerLinking: StickerLinking = {
   // The system hands over only the https links of the domain in the app's config.
   prefixes: ['badator://', 'https://*'],
   // The navigator's own reader gives up after 150 ms, which a cold start can outlast.
-  getInitialURL: () => getLinkingURL(),
+  getInitialURL: () => consumed(getLinkingURL()),
   subscribe: (listener) => {
-    const links = addEventListener('url', ({ url }) => listener(url));
+    const links = addEventListener('url', ({ url }) => listener(consumed(url)));
     return () => links.remove();
   },
   getStateFromPath: (path, config) => {

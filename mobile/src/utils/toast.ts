@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { announce } from './announce';
@@ -14,6 +15,8 @@ export const showToast = (text: string, options: ToastOptions = {}): void => {
     type: 'message',
     text1: text,
     props: options,
+    // On Android the keyboard would cover one at the bottom.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: options.action ? DECIDING_MS : READING_MS,
   });
   announce(text);

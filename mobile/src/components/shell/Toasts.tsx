@@ -49,13 +49,17 @@ const CONFIG: ToastConfig = {
   message: (params) => params.isVisible && <Message {...params} />,
 };
 
-export const Toasts = (): ReactElement => (
-  <Toast
-    config={CONFIG}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
-  />
-);
+export const Toasts = (): ReactElement => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      topOffset={top + space.sm}
+      bottomOffset={bottom + BOTTOM_CLEARANCE}
+    />
+  );
+};
 
 const useStyles = makeStyles((palette) => ({
   toast: {

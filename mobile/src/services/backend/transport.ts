@@ -55,6 +55,13 @@ export const createTransport = (address: string): Transport => {
     const failure = failureOf(error);
     // A request that we called off says nothing about the connection.
     if (isCancel(error)) return failure;
+    // Android reports its timeout as a network error, so the time taken has to tell.
+    if (
+      failure.kind === 'offline' &&
+      Date.now() - sentAt >= REQUEST_TIMEOUT_MS
+    ) {
+      return new RequestFailure('timeout');
+    }
     if (failure.kind === 'offline') report({ reached: false });
     else if (isAxiosError(error) && error.response) {
       report(contactThrough(error.response, sentAt));
