@@ -45,12 +45,9 @@ const closestAnswer = (
  * Refreshes only while its screen is in front. When the ids change, earlier
  * answers stand in until the new one comes, so some ids may have no entry.
  */
-export const useBoards = (
-  query: BoardsQuery | null | undefined,
-): UseQueryResult<Boards> => {
+export const useBoards = (asked: BoardsQuery): UseQueryResult<Boards> => {
   const { backend } = useServices();
   const queryClient = useQueryClient();
-  const asked = query ?? {};
   const isEmpty = !asked.stopIds?.length && !asked.lineIds?.length;
 
   return useQuery({

@@ -31,6 +31,20 @@ interface CodeLookup {
 const buzz = (type: NotificationFeedbackType): void =>
   void notificationAsync(type).catch(() => undefined);
 
+const PATIENCE_MS = 1500;
+
+/** On a weak signal, a stop seen before opens on its saved times instead of waiting. */
+const orSavedIfSlow = (
+  request: Promise<Place>,
+  saved: Place | undefined,
+): Promise<Place> =>
+  saved
+    ? new Promise((resolve, reject) => {
+        const timer = setTimeout(() => resolve(saved), PATIENCE_MS);
+        void request.then(resolve, reject).finally(() => clearTimeout(timer));
+      })
+    : request;
+
 /** Takes a scanned or typed code to its stop's screen, or tells why it cannot. */
 export const useCodeLookup = (): CodeLookup => {
   const { t } = useTranslation('scan');
@@ -79,7 +93,7 @@ export const useCodeLookup = (): CodeLookup => {
       Keyboard.dismiss();
       navigation.navigate('StopDetail', { code });
     };
-    const request = fetchStop({ code });
+    const request = orSavedIfSlow(fetchStop({ code }), savedStop({ code }));
     awaited.current = request;
     setLookup({ source, status: 'looking' });
     const outcome = await request.then<Lookup, Lookup>(

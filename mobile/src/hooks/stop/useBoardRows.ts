@@ -1,4 +1,4 @@
-import type { Departure } from '@badator/contract';
+import { MINUTE_MS, type Departure } from '@badator/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useOnline } from '@/hooks/common/useOnline';
@@ -9,6 +9,7 @@ import { firstRunning, hasGone, minutesUntil } from '@/utils/waitingTime';
 
 /** An answer that has missed a refresh no longer counts down. */
 const FRESH_MS = 2 * BOARD_REFRESH_MS;
+const MAY_BE_LATE_MS = 10 * MINUTE_MS;
 
 export interface BoardRow {
   /** Outlasts a new prediction, so a refresh keeps a screen reader's place. */
@@ -24,8 +25,9 @@ interface BoardRows {
 }
 
 /**
- * The rows to show now, out of the departures that `query` brought. Offline
- * none is dropped: a bus past its saved time may only be late.
+ * The rows to show now, out of the departures that `query` brought. Offline a
+ * full board drops none, since a bus past its saved time may only be late; a card
+ * with room for `count` gives it to those that may still come.
  */
 export const useBoardRows = (
   departures: readonly Departure[] | undefined,
@@ -37,9 +39,10 @@ export const useBoardRows = (
   const age = now - useServerClock().fromDevice(query.dataUpdatedAt);
   const stale = !online || query.isError || age > FRESH_MS;
 
-  const kept = (departures ?? []).filter(
-    (departure) => !online || !hasGone(departure, now),
-  );
+  const all = departures ?? [];
+  const cutOff = online ? now : now - MAY_BE_LATE_MS;
+  const coming = all.filter((departure) => !hasGone(departure, cutOff));
+  const kept = online || (count < Infinity && coming.length > 0) ? coming : all;
   const rows = firstRunning(kept, count).map((departure) => ({
     key: `${departure.tripId} ${departure.scheduledTime}`,
     departure,

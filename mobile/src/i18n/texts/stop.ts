@@ -22,6 +22,7 @@ export const stop = defineTexts({
     empty: {
       board: 'No buses in the next {{minutes}} minutes.',
       saved: 'The saved times show no bus due soon.',
+      dropOffOnly: 'Buses only drop off here. Catch yours at a stop nearby.',
       week: 'No buses leave this stop in the next {{days}} days.',
       next: 'Next bus: {{day}}, {{time}}',
     },
@@ -49,6 +50,8 @@ export const stop = defineTexts({
     empty: {
       board: 'No hay autobuses en los próximos {{minutes}} minutos.',
       saved: 'Los horarios guardados no muestran ningún autobús en breve.',
+      dropOffOnly:
+        'Aquí los autobuses solo dejan viajeros. Coge el tuyo en una parada cercana.',
       week: 'No sale ningún autobús de esta parada en los próximos {{days}} días.',
       next: 'Próximo autobús: {{day}}, {{time}}',
     },
@@ -76,6 +79,8 @@ export const stop = defineTexts({
     empty: {
       board: 'Ez dago autobusik hurrengo {{minutes}} minutuetan.',
       saved: 'Gordetako orduetan ez da ageri laster datorren autobusik.',
+      dropOffOnly:
+        'Hemen jaitsi baino ezin da egin. Hartu autobusa inguruko geltoki batean.',
       week: 'Geltoki honetatik ez da autobusik irtengo hurrengo {{days}} egunetan.',
       next: 'Hurrengo autobusa: {{day}}, {{time}}',
     },

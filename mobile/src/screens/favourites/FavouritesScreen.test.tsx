@@ -149,6 +149,14 @@ describe('Favourites', () => {
     expect(screen.getByText('Updated 5 minutes ago')).toBeOnTheScreen();
   });
 
+  it('offline, gives the place of a bus long gone to one still to come', async () => {
+    const stops = [MARKET];
+    (await show({ stops }, { backend: serving(stops) })).unmount();
+    await wait(20 * 60);
+    await show({ stops }, { online: false });
+    expect(screen.getByTestId('favourite')).toHaveTextContent(/12:12.*12:25/);
+  });
+
   it('keeps the list and offers a retry after a timeout', async () => {
     const boards = jest
       .fn(serving([MARKET]).boards)

@@ -110,6 +110,17 @@ describe('a code in view', () => {
     expect(visits).toEqual([OPENED]);
   });
 
+  it('opens a stop seen before without waiting out a weak signal', async () => {
+    const { visits, services } = await openScan();
+    await type('1204');
+    await pass(20 * 60_000);
+    services.backend.stop.mockReturnValue(new Promise(() => undefined));
+
+    await type('1204');
+    await pass(2000);
+    expect(visits).toEqual([OPENED, OPENED]);
+  });
+
   it('needs a connection, and offers saved times only where there are some', async () => {
     const { visits, setOnline } = await openScan();
     await type('1204');

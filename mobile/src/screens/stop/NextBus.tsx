@@ -23,14 +23,17 @@ export const NextBus = ({ stopId, shown, stale }: Props): ReactElement => {
   const { t } = useTranslation('stop');
   const { clock, dayLabel } = useNetworkTime();
   const query = useBoards({ stopIds: [stopId], count: 1 });
-  const later = useBoardRows(query.data?.stops[0]?.departures, query, 1);
+  const board = query.data?.stops.at(0);
+  const later = useBoardRows(board?.departures, query, 1);
   const time = later.rows.find(({ departure }) => !departure.cancelled)
     ?.departure.time;
 
   const describeNext = (): string | undefined => {
     if (later.stale) return undefined;
-    return time
-      ? t('empty.next', { day: dayLabel(time), time: clock(time) })
+    if (time)
+      return t('empty.next', { day: dayLabel(time), time: clock(time) });
+    return board?.lineIds.length && board.stop?.directions?.length === 0
+      ? t('empty.dropOffOnly')
       : t('empty.week', { days: NEXT_BUS_DAYS });
   };
 

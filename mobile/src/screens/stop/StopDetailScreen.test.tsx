@@ -23,7 +23,10 @@ const openStop = async (departures, { backend, ...options } = {}) => {
 
 const laterBuses = (...departures) => ({
   backend: {
-    boards: () => ({ stops: [{ stopId: STOP.id, departures }], lines: [] }),
+    boards: () => ({
+      stops: [{ stopId: STOP.id, lineIds: ['l-7'], departures }],
+      lines: [],
+    }),
   },
 });
 
@@ -191,6 +194,21 @@ describe('a board with no bus to catch', () => {
     await openStop([cancelled], laterBuses(cancelled, bus('13:45')));
     expect(await screen.findByText('Next bus: Today, 13:45')).toBeOnTheScreen();
     expect(rows()).toHaveLength(2);
+  });
+
+  it('says when buses only drop off', async () => {
+    const board = {
+      stopId: STOP.id,
+      stop: { ...STOP, directions: [] },
+      lineIds: ['l-7'],
+      departures: [],
+    };
+    await openStop([], {
+      backend: { boards: () => ({ stops: [board], lines: [] }) },
+    });
+    expect(
+      await screen.findByText(/^Buses only drop off here/),
+    ).toBeOnTheScreen();
   });
 
   it('says when there is none all week', async () => {
