@@ -257,3 +257,32 @@ test('offline, a lookup needs a connection and keeps what was typed', async ({
   await context.setOffline(false);
   await expect(page.getByTestId('journey').first()).toBeVisible();
 });
+
+test('Return takes the first suggestion, and a keyboard leaves room for them', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await openApp();
+  await button(page, 'Where to?').click();
+  await field(page, 'Destination').fill('gernika');
+  await expect(page.getByTestId('place').first()).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Destination')).toHaveValue('Gernika-Lumo');
+});
+
+test('Results stay, under the offline bar, when the connection goes', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  await openApp();
+  await fillPlanner(page, 'Bilbao', 'Durango');
+  await search(page);
+  await page.getByTestId('journey').first().waitFor();
+  await context.setOffline(true);
+  await expect(
+    page.getByText(/Offline – showing last update \d\d:\d\d/),
+  ).toBeVisible();
+  await expect(page.getByTestId('journey').first()).toBeVisible();
+});

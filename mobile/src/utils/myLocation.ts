@@ -41,3 +41,11 @@ export const journeyWithoutPosition = (journey: Journey): Journey | null => {
       .reduce((total, walk) => total + secondsOf(walk), 0),
   };
 };
+
+export const followsRider = ({
+  from,
+  to,
+}: {
+  from: Place;
+  to: Place;
+}): boolean => isMyLocation(from) || isMyLocation(to);

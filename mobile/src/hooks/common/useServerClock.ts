@@ -6,6 +6,7 @@ interface ServerClock {
   now: () => number;
   /** A reading of the device's clock, such as a query's `dataUpdatedAt`, on the server's. */
   fromDevice: (deviceMs: number) => number;
+  toDevice: (serverMs: number) => number;
 }
 
 export const useServerClock = (): ServerClock => {
@@ -14,6 +15,7 @@ export const useServerClock = (): ServerClock => {
     () => ({
       now: () => Date.now() + offsetMs,
       fromDevice: (deviceMs) => deviceMs + offsetMs,
+      toDevice: (serverMs) => serverMs - offsetMs,
     }),
     [offsetMs],
   );

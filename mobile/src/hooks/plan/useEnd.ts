@@ -11,6 +11,8 @@ export interface EndValue {
   /** What to suggest places for; empty once one is picked. */
   typed: string;
   place: Place | null;
+  /** The first suggestion for what is typed, once it has come. */
+  likeliest: Place | undefined;
 }
 
 const isNamed = ({ label }: Place, text: string): boolean =>
@@ -21,7 +23,8 @@ export const useEnd = (end: End): EndValue => {
   const { text, place } = useStoreSelector((state) => state.planner[end]);
   const words = usePlaceWords();
   const typed = text.trim();
-  const towns = usePlaces(typed).data?.filter(
+  const { data, isPlaceholderData } = usePlaces(typed);
+  const towns = data?.filter(
     (match) => match.kind === 'town' && isNamed(match, typed),
   );
 
@@ -29,5 +32,6 @@ export const useEnd = (end: End): EndValue => {
     shown: place ? words.name(place) : text,
     typed,
     place: place ?? (towns?.length === 1 ? towns[0] : null),
+    likeliest: isPlaceholderData ? undefined : data?.at(0),
   };
 };

@@ -15,6 +15,8 @@ interface JourneyPage {
   journeys: Journey[];
   /** When the server gave them, on its own clock. */
   foundAt: number;
+  /** On which side of the answer to the query itself it lies. */
+  way?: Way;
 }
 
 /** The pages seen so far, in order of time, so that turning back shows the same journeys. */
@@ -40,8 +42,11 @@ export interface JourneyPages {
   turn: (way: Way) => void;
 }
 
-/** The answers to one query. Mount it afresh for another. */
-export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
+/** The answers to one query. Mount it afresh for another. `stillHolds` is asked before a refresh. */
+export const useJourneyPages = (
+  query: JourneyQuery,
+  stillHolds: () => Promise<boolean>,
+): JourneyPages => {
   const { t } = useTranslation('journey');
   const { backend } = useServices();
   const clock = useServerClock();
@@ -80,9 +85,9 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
   });
 
   const add = (journeys: Journey[], way: Way): void => {
-    // As in the server's own answer, arrive-by lists the latest departure first.
-    if (mode === 'arriveBy') journeys.reverse();
-    const found = { journeys, foundAt: clock.now() };
+    // As in the server's own answer, arrive-by lists the nearest to its time first.
+    if (mode === 'arriveBy' && way === 'earlier') journeys.reverse();
+    const found = { journeys, foundAt: clock.now(), way };
     if (journeys.length === 0) {
       showToast(t(`noMore.${way}`));
       setBook({ ...book, ended: [...ended, way] });
@@ -101,10 +106,11 @@ export const useJourneyPages = (query: JourneyQuery): JourneyPages => {
     else next.mutate(way, { onSuccess: add });
   };
 
-  const refresh = (): Promise<unknown> => {
+  const refresh = async (): Promise<void> => {
+    if (!(await stillHolds())) return;
     next.reset();
     setBook(null);
-    return first.refetch();
+    await first.refetch();
   };
 
   return {

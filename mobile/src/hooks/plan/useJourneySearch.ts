@@ -50,7 +50,7 @@ export const useJourneySearch = (): JourneySearch => {
     return fix && clock.now() - fix.at < FIX_LIFETIME_MS ? fix.place : locate();
   };
 
-  const instantOf = ({ mode, wallTime }: Timing): number | null => {
+  const instantUnlessPast = ({ mode, wallTime }: Timing): number | null => {
     if (wallTime === null) return null;
     const instant = instantAt(offsets, wallTime);
     if (!hasPassed(mode, instant, clock.now())) return instant;
@@ -69,7 +69,7 @@ export const useJourneySearch = (): JourneySearch => {
     if (!from || !to)
       return navigation.navigate('Planner', undefined, { pop: true });
 
-    const instant = instantOf(timing);
+    const instant = instantUnlessPast(timing);
     dispatch(timingChanged(instant === null ? LEAVE_NOW : timing));
     dispatch(
       querySubmitted(

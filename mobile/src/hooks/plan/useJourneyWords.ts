@@ -95,6 +95,8 @@ export const useJourneyWords = (
   const isWalk = !hasBus(journey);
   const duration = { count: wholeMinutes(journey.durationSec) };
   const walking = { count: wholeMinutes(journey.walkSec) };
+  const barelyWalks =
+    walking.count === 0 && journey.sections.some(({ type }) => type === 'walk');
   const transfers =
     journey.transfers > 0
       ? t('transfers', { count: journey.transfers })
@@ -134,7 +136,10 @@ export const useJourneyWords = (
     duration: t('minutes', duration),
     effort: isWalk
       ? t('walkOnly')
-      : joinFacts([transfers, t('walking', walking)]),
+      : joinFacts([
+          transfers,
+          barelyWalks ? t('shortWalk') : t('walking', walking),
+        ]),
     firstBus,
     countdown,
     remarks,

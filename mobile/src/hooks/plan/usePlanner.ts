@@ -94,7 +94,9 @@ export const usePlanner = (): Planner => {
     },
     pick,
     confirm: (end) => {
-      if (ends[end].place) moveOnFrom(end);
+      const { place, likeliest } = ends[end];
+      if (place) moveOnFrom(end);
+      else if (likeliest) pick(end, likeliest);
     },
     pickMyLocation,
     swap: () => {

@@ -3,13 +3,16 @@ import type { Journey, JourneyQuery } from '@badator/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { useNetworkTime } from '@/hooks/common/useNetworkTime';
 import { useServerClock } from '@/hooks/common/useServerClock';
 import { useStoreDispatch } from '@/store/hooks';
+import type { RootState } from '@/store/rootReducer';
 import { journeyOpened } from '@/store/slices/lastJourneySlice';
 import { journeyChosen } from '@/store/slices/plannerSlice';
 import { announce } from '@/utils/announce';
+import { followsRider } from '@/utils/myLocation';
 
 import { useJourneyPages, type JourneyPages } from './useJourneyPages';
 import { useJourneySearch } from './useJourneySearch';
@@ -29,7 +32,15 @@ export const useResults = (query: JourneyQuery): Results => {
   const clock = useServerClock();
   const { offsets } = useNetworkTime();
   const { search } = useJourneySearch();
-  const pages = useJourneyPages(query);
+  const store = useStore<RootState>();
+  const pages = useJourneyPages(query, async () => {
+    if (!followsRider(query)) return true;
+    await search(query, store.getState().planner.timing);
+    const latest = store.getState().planner.query;
+    return (
+      navigation.isFocused() && JSON.stringify(latest) === JSON.stringify(query)
+    );
+  });
   const { from, to, mode, dateTime } = query;
   const { journeys, foundAt = 0 } = pages.page ?? {};
 

@@ -1,23 +1,21 @@
 import type { Journey, JourneyQuery } from '@badator/contract';
-import {
-  skipToken,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import { useServices } from '@/services/services';
+import { followsRider } from '@/utils/myLocation';
 
 /** No answer outlives its search: an old one could offer a bus that has left. */
-export const useJourneys = (
-  query: JourneyQuery | null,
-): UseQueryResult<Journey[]> => {
+export const useJourneys = (query: JourneyQuery): UseQueryResult<Journey[]> => {
   const { backend } = useServices();
   return useQuery({
     queryKey: ['journeys', useId(), query],
-    queryFn: query
-      ? ({ signal }) => backend.journeys(query, signal)
-      : skipToken,
+    queryFn: ({ signal }) => backend.journeys(query, signal),
+    // By the time the app is back, the rider may be somewhere else.
+    ...(followsRider(query) && {
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
+    }),
     staleTime: 0,
     gcTime: 0,
   });

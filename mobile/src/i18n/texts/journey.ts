@@ -4,6 +4,8 @@ export const journey = defineTexts({
   en: {
     asked: {
       now: 'Leaving now',
+      earlier: 'Earlier journeys',
+      later: 'Later journeys',
       departAt: '{{day}}, leaving from {{time}}',
       arriveBy: '{{day}}, arriving by {{time}}',
     },
@@ -30,6 +32,7 @@ export const journey = defineTexts({
     transfers_one: '{{count}} transfer',
     transfers_other: '{{count}} transfers',
     walking: '{{count}} min walk',
+    shortWalk: 'Under 1 min walk',
     walkOnly: 'Walk all the way',
     arrivesOn: 'Arrives: {{day}}',
     leavesIn: 'Leave in {{count}} min',
@@ -77,6 +80,8 @@ export const journey = defineTexts({
   es: {
     asked: {
       now: 'Saliendo ahora',
+      earlier: 'Viajes anteriores',
+      later: 'Viajes posteriores',
       departAt: '{{day}}, salida desde las {{time}}',
       arriveBy: '{{day}}, llegada hasta las {{time}}',
     },
@@ -103,6 +108,7 @@ export const journey = defineTexts({
     transfers_one: '{{count}} transbordo',
     transfers_other: '{{count}} transbordos',
     walking: '{{count}} min a pie',
+    shortWalk: 'Menos de 1 min a pie',
     walkOnly: 'Todo a pie',
     arrivesOn: 'Llegada: {{day}}',
     leavesIn: 'Sal en {{count}} min',
@@ -150,6 +156,8 @@ export const journey = defineTexts({
   eu: {
     asked: {
       now: 'Orain irtenda',
+      earlier: 'Lehenagoko bidaiak',
+      later: 'Geroagoko bidaiak',
       departAt: '{{day}}, irteera: {{time}} edo geroago',
       arriveBy: '{{day}}, iritsiera: {{time}} edo lehenago',
     },
@@ -177,6 +185,7 @@ export const journey = defineTexts({
     transfers_one: 'Aldaketa {{count}}',
     transfers_other: '{{count}} aldaketa',
     walking: '{{count}} min oinez',
+    shortWalk: '1 min baino gutxiago oinez',
     walkOnly: 'Bide osoa oinez',
     arrivesOn: 'Iritsiera: {{day}}',
     leavesIn: 'Irten {{count}} min barru',

@@ -1,6 +1,7 @@
 import { FEEDBACK_TYPES } from '@badator/contract';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { OfflineBar } from '@/components/status/OfflineBar';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -18,6 +19,7 @@ import { SubjectPicker } from './SubjectPicker';
 
 export const FeedbackScreen = (): ReactElement => {
   const { t } = useTranslation('feedback');
+  const scroll = useRef<ScrollView>(null);
   const { isHuge } = useTextScale();
   const {
     draft,
@@ -58,7 +60,7 @@ export const FeedbackScreen = (): ReactElement => {
   );
 
   return (
-    <Page top={<OfflineBar />} footer={footer}>
+    <Page top={<OfflineBar />} footer={footer} scrollRef={scroll}>
       <PendingMessages />
       <Segments
         label={t('type')}
@@ -77,6 +79,7 @@ export const FeedbackScreen = (): ReactElement => {
       <SubjectPicker
         value={draft.subject}
         onChange={(subject) => edit({ subject })}
+        onSearchAt={(y) => scroll.current?.scrollTo({ y, animated: false })}
       />
       <ReplyFields draft={draft} isEmailValid={isEmailValid} edit={edit} />
     </Page>

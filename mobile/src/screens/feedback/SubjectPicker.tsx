@@ -1,7 +1,7 @@
 import type { PlaceKind } from '@badator/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlaceSearch } from '@/components/places/PlaceSearch';
 import { LineName } from '@/components/transit/LineName';
@@ -11,6 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Subject } from '@/store/slices/feedbackDraftSlice';
+import { space } from '@/theme';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { LineSearch } from './LineSearch';
 
@@ -47,7 +49,7 @@ const ChosenSubject = ({ subject, onRemove }: ChosenProps): ReactElement => {
       <ListRow
         icon="bus-outline"
         title={name}
-        subtitle={[town, code].filter(Boolean).join(' · ')}
+        subtitle={joinFacts([town, code])}
         trailing={remove}
       />
     </Card>
@@ -57,9 +59,15 @@ const ChosenSubject = ({ subject, onRemove }: ChosenProps): ReactElement => {
 interface Props {
   value: Subject | null;
   onChange: (subject: Subject | null) => void;
+  /** Asks for the page to scroll, so that matches show above the keyboard. */
+  onSearchAt: (y: number) => void;
 }
 
-export const SubjectPicker = ({ value, onChange }: Props): ReactElement => {
+export const SubjectPicker = ({
+  value,
+  onChange,
+  onSearchAt,
+}: Props): ReactElement => {
   const { t } = useTranslation('feedback');
   const [search, setSearch] = useState<(typeof SEARCHES)[number]>('none');
 
@@ -79,15 +87,23 @@ export const SubjectPicker = ({ value, onChange }: Props): ReactElement => {
             value={search}
             onChange={setSearch}
           />
-          {search === 'line' && (
-            <LineSearch onPick={(line) => onChange({ line })} />
-          )}
-          {search === 'stop' && (
-            <PlaceSearch
-              label={t('subject.findStop')}
-              kinds={STOPS_ONLY}
-              onPick={(stop) => onChange({ stop })}
-            />
+          {search !== 'none' && (
+            <View
+              style={styles.search}
+              onLayout={({ nativeEvent }) =>
+                onSearchAt(nativeEvent.layout.y - space.sm)
+              }
+            >
+              {search === 'line' ? (
+                <LineSearch onPick={(line) => onChange({ line })} />
+              ) : (
+                <PlaceSearch
+                  label={t('subject.findStop')}
+                  kinds={STOPS_ONLY}
+                  onPick={(stop) => onChange({ stop })}
+                />
+              )}
+            </View>
           )}
         </>
       )}
@@ -97,4 +113,5 @@ export const SubjectPicker = ({ value, onChange }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row' },
+  search: { gap: space.md },
 });

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OfflineBar } from '@/components/status/OfflineBar';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
+import { useServerClock } from '@/hooks/common/useServerClock';
 import { useIsFresh } from '@/hooks/plan/useFreshness';
 import { useJourneyWords } from '@/hooks/plan/useJourneyWords';
 import { useOpenedJourney } from '@/hooks/plan/useOpenedJourney';
@@ -22,9 +24,10 @@ const JourneyDetail = ({ journey, foundAt }: OpenedJourney): ReactElement => {
   const { t } = useTranslation('journey');
   const words = useJourneyWords(journey, foundAt);
   const isFresh = useIsFresh(foundAt);
+  const { toDevice } = useServerClock();
 
   return (
-    <Page>
+    <Page top={<OfflineBar updatedAt={foundAt && toDevice(foundAt)} />}>
       <Card style={styles.summary}>
         <JourneyTimes words={words} />
         <AppText variant="label" tone="muted">

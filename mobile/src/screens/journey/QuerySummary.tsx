@@ -10,16 +10,20 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { useNetworkTime } from '@/hooks/common/useNetworkTime';
+import type { Way } from '@/hooks/plan/journeyPages';
 import { corner, makeStyles, space } from '@/theme';
 
 interface Props {
   query: JourneyQuery;
+  /** Set when the list has been turned away from the time asked for. */
+  way?: Way;
   onChange: () => void;
   onRefresh: () => void;
 }
 
 export const QuerySummary = ({
   query: { from, to, mode, dateTime },
+  way,
   onChange,
   onRefresh,
 }: Props): ReactElement => {
@@ -27,9 +31,10 @@ export const QuerySummary = ({
   const styles = useStyles();
   const { clock, dayLabel } = useNetworkTime();
   const { between } = usePlaceWords();
-  const when = dateTime
+  const asked = dateTime
     ? t(`asked.${mode}`, { day: dayLabel(dateTime), time: clock(dateTime) })
     : t('asked.now');
+  const when = way ? t(`asked.${way}`) : asked;
 
   return (
     <View style={styles.summary}>

@@ -3,9 +3,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { OfflineBar } from '@/components/status/OfflineBar';
 import { Banner } from '@/components/ui/Banner';
 import { Page } from '@/components/ui/Page';
 import { StatusPanel } from '@/components/ui/StatusPanel';
+import { useServerClock } from '@/hooks/common/useServerClock';
 import { useResults } from '@/hooks/plan/useResults';
 import { BackToPlanner } from '@/screens/plan/BackToPlanner';
 import { useStoreSelector } from '@/store/hooks';
@@ -24,6 +26,7 @@ const Results = ({ query }: Props): ReactElement => {
   const { t } = useTranslation(['journey', 'plan']);
   const results = useResults(query);
   const { page, error, canTurn, isOverdue } = results;
+  const { toDevice } = useServerClock();
   const scroll = useRef<ScrollView>(null);
 
   const firstDeparture = page?.journeys.at(0)?.departure;
@@ -33,6 +36,7 @@ const Results = ({ query }: Props): ReactElement => {
 
   return (
     <Page
+      top={page && <OfflineBar updatedAt={toDevice(page.foundAt)} />}
       scrollRef={scroll}
       onRefresh={results.refresh}
       footer={
@@ -43,6 +47,7 @@ const Results = ({ query }: Props): ReactElement => {
     >
       <QuerySummary
         query={isOverdue ? { ...query, dateTime: undefined } : query}
+        way={page?.way}
         onChange={results.changeSearch}
         onRefresh={results.refresh}
       />

@@ -6,6 +6,7 @@ import { PlaceSuggestions } from '@/components/places/PlaceSuggestions';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Banner } from '@/components/ui/Banner';
 import { Page } from '@/components/ui/Page';
+import { useKeyboardShown } from '@/hooks/common/useKeyboardShown';
 import { useOnline } from '@/hooks/common/useOnline';
 import { usePlanner } from '@/hooks/plan/usePlanner';
 
@@ -21,17 +22,21 @@ export const PlannerScreen = (): ReactElement => {
   const planner = usePlanner();
   const { active, ends, hint, submit } = planner;
   const typed = active ? ends[active].typed : '';
+  // Over a keyboard, a Search that cannot be pressed yet would hide the suggestions.
+  const needsRoom = useKeyboardShown() && typed !== '' && !submit;
 
   return (
     <Page
       footer={
-        <ActionButton
-          icon="search"
-          label={t('search')}
-          disabled={!submit}
-          busy={submit !== null && planner.locating}
-          onPress={() => submit?.()}
-        />
+        !needsRoom && (
+          <ActionButton
+            icon="search"
+            label={t('search')}
+            disabled={!submit}
+            busy={submit !== null && planner.locating}
+            onPress={() => submit?.()}
+          />
+        )
       }
     >
       <EndsCard planner={planner} />
