@@ -13,7 +13,7 @@ export class JourneysController {
   @Post()
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ type: [JourneyDto], description: 'Up to five journeys.' })
-  plan(@Body() query: JourneyQueryDto): Journey[] {
+  plan(@Body() query: JourneyQueryDto): Promise<Journey[]> {
     return this.journeys.plan(query);
   }
 }

@@ -30,7 +30,7 @@ export class JourneysService {
     );
   }
 
-  plan(query: JourneyQuery): Journey[] {
+  async plan(query: JourneyQuery): Promise<Journey[]> {
     const { from, to } = query;
     if (isSamePlace(from, to)) {
       throw new ApiError('same_place', 'from and to are the same place.');
@@ -38,10 +38,10 @@ export class JourneysService {
     const { zone, firstDay, lastDay } = this.timetables.region.timetable;
     const now = this.clock.seconds();
     const { time, arriveBy } = askedTime(query, zone, now);
-    const journeys = this.router().plan(
-      { from, to, time, arriveBy, now },
-      this.realtime.overlay(),
-    );
+    // Taken together, since a new timetable may go live during the wait.
+    const [router, overlay] = [this.router(), this.realtime.overlay()];
+    await router.prepare(time, forEachPaced);
+    const journeys = router.plan({ from, to, time, arriveBy, now }, overlay);
 
     // From just outside its dates, a timetable's first buses or last night buses can be caught.
     const day = zone.dayOf(time);

@@ -45,6 +45,11 @@ export class Router {
     this.backward = new RangeSearch(graph, timetable.stops, BACKWARD);
   }
 
+  /** The first search of a week has much to lay out. This does that at `forEach`'s pace. */
+  prepare(time: number, forEach: PacedLoop): Promise<void> {
+    return this.schedules.prepare(time, forEach);
+  }
+
   plan(request: RouteRequest, overlay: LiveOverlay): Journey[] {
     return chooseJourneys(this.search(request, overlay));
   }

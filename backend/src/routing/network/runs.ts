@@ -1,5 +1,9 @@
 import type { LiveRun } from '../../realtime/overlay.types.js';
-import type { Timetable, Trip } from '../../timetable/timetable.types.js';
+import type {
+  Pattern,
+  Timetable,
+  Trip,
+} from '../../timetable/timetable.types.js';
 
 /** A stretch of time, in epoch seconds. Times within it count from `from`. */
 export interface Span {
@@ -30,36 +34,60 @@ export const lastCallOf = (run: Run): number => run.arrivals.length - 1;
 
 export const endOf = (run: Run): number => arrivalOf(run, lastCallOf(run));
 
+export const overlaps = (run: Run, { from, to }: Span): boolean =>
+  endOf(run) >= 0 && run.start <= to - from;
+
 export const stopOf = (run: Run, call: number): number =>
   run.trip.pattern.stops[call];
 
-/** The timetable's runs that are on the road during `span`, of whichever service day. */
-export const scheduledRuns = (timetable: Timetable, span: Span): Run[] => {
+interface ServiceDay {
+  day: number;
+  /** Seconds from the span's start. */
+  origin: number;
+  /** By service. */
+  running: Uint8Array;
+}
+
+/** The service days that may have a bus on the road during `span`. */
+export const serviceDaysOf = (
+  timetable: Timetable,
+  span: Span,
+): ServiceDay[] => {
   const { zone } = timetable;
-  const runs: Run[] = [];
   // A clock change moves a service day's origin off midnight, hence the spare days.
   const firstDay = zone.dayOf(span.from - timetable.latestTime) - 1;
   const lastDay = zone.dayOf(span.to) + 1;
+  return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => {
+    const day = firstDay + index;
+    return {
+      day,
+      origin: (zone.originOf(day) - span.from) | 0,
+      running: timetable.servicesOn(day),
+    };
+  });
+};
 
-  for (let day = firstDay; day <= lastDay; day++) {
-    const running = timetable.servicesOn(day);
-    const origin = (zone.originOf(day) - span.from) | 0;
-    for (const { trips, access } of timetable.patterns) {
-      for (const trip of trips) {
-        if (!running[trip.service]) continue;
-        const { arrivals, departures } = trip;
-        const start = origin + trip.start;
-        const run = {
-          trip,
-          day,
-          start,
-          arrivals,
-          departures,
-          access,
-          live: null,
-        };
-        if (endOf(run) >= 0 && start <= span.to - span.from) runs.push(run);
-      }
+export const scheduledRuns = (
+  { trips, access }: Pattern,
+  days: readonly ServiceDay[],
+  span: Span,
+): Run[] => {
+  const runs: Run[] = [];
+  for (const { day, origin, running } of days) {
+    for (const trip of trips) {
+      if (!running[trip.service]) continue;
+      const { arrivals, departures } = trip;
+      const start = origin + trip.start;
+      const run = {
+        trip,
+        day,
+        start,
+        arrivals,
+        departures,
+        access,
+        live: null,
+      };
+      if (overlaps(run, span)) runs.push(run);
     }
   }
   return runs;

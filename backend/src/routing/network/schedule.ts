@@ -7,9 +7,10 @@ import { buildLanes, thinLane, type Lane } from './lanes.js';
 import type { Nodes } from './nodes.js';
 import { linkRuns, type RunLink } from './run-links.js';
 import {
-  endOf,
+  overlaps,
   predictedRun,
   scheduledRuns,
+  serviceDaysOf,
   type Run,
   type Span,
 } from './runs.js';
@@ -68,19 +69,25 @@ const assemble = (
   };
 };
 
-export const plannedSchedule = (
+/** Yields null after each pattern, so that a caller can pause there, and last the schedule. */
+export function* planSchedule(
   timetable: Timetable,
   nodes: Nodes,
   span: Span,
-): Schedule => {
-  const runs = scheduledRuns(timetable, span);
-  return assemble(
-    span,
-    buildLanes(runs, nodes),
-    linkRuns(timetable, runs),
-    nodes,
+): Generator<Schedule | null> {
+  const days = serviceDaysOf(timetable, span);
+  const lanes: Lane[] = [];
+  for (const pattern of timetable.patterns) {
+    lanes.push(...buildLanes(scheduledRuns(pattern, days, span), nodes));
+    yield null;
+  }
+  const links = linkRuns(
+    timetable,
+    lanes.flatMap(({ runs }) => runs),
   );
-};
+  yield null;
+  yield assemble(span, lanes, links, nodes);
+}
 
 /** Takes the runs that live data knows of out of their lanes, and gives them lanes of their own. */
 export const liveSchedule = (
@@ -101,10 +108,7 @@ export const liveSchedule = (
     .map((lane) => thinLane(lane, (run) => current(run) === run))
     .filter(({ runs }) => runs.length > 0);
   const running = predicted.filter(
-    (run) =>
-      run.access.some(Boolean) &&
-      endOf(run) >= 0 &&
-      run.start <= span.to - span.from,
+    (run) => run.access.some(Boolean) && overlaps(run, span),
   );
   const links = planned.links.map(({ from, to }) => ({
     from: current(from),
