@@ -2,7 +2,7 @@ import type { Lane } from '../network/lanes.js';
 import { FORWARD, NEVER, type Direction } from './labels.js';
 
 /** When a rider going in `direction` gets on a run, as a directed time. There may be no such run. */
-export const boardingTime = (
+const boardingTime = (
   lane: Lane,
   rank: number,
   call: number,
@@ -28,6 +28,20 @@ const countBefore = (times: Int32Array, time: number): number => {
   return times[low] < time ? low + 1 : low;
 };
 
+/** Steps from `rank` to the first run that can be caught at `call` at `time`. */
+export const catchEarlier = (
+  lane: Lane,
+  rank: number,
+  call: number,
+  time: number,
+  direction: Direction,
+): number => {
+  let first = rank;
+  while (boardingTime(lane, first - direction, call, direction) >= time)
+    first -= direction;
+  return first;
+};
+
 /** The rank of the first run that can be caught at `call` at `time`; just outside the lane if none. */
 export const catchRun = (
   lane: Lane,
@@ -37,11 +51,25 @@ export const catchRun = (
 ): number => {
   const { starts, ends, pace } = lane;
   // Start from a run that can surely be caught, even at the lane's best pace.
-  let rank =
+  const rank =
     direction === FORWARD
       ? countBefore(starts, time - pace[call])
       : countBefore(ends, 1 - time + pace[pace.length - 1] - pace[call]) - 1;
-  while (boardingTime(lane, rank - direction, call, direction) >= time)
-    rank -= direction;
-  return rank;
+  return catchEarlier(lane, rank, call, time, direction);
+};
+
+/** Whether the run ahead of `rank` is over before `from`, and `rank` sets out after `to`. */
+export const isIdle = (
+  { starts, ends }: Lane,
+  rank: number,
+  from: number,
+  to: number,
+  direction: Direction,
+): boolean => {
+  const later = direction === FORWARD ? rank : rank + 1;
+  return (
+    (later === starts.length ||
+      starts[later] > (direction === FORWARD ? to : 0 - from)) &&
+    (later === 0 || ends[later - 1] < (direction === FORWARD ? from : 0 - to))
+  );
 };

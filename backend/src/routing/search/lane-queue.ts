@@ -23,7 +23,7 @@ export class LaneQueue {
     boardBy: Int32Array,
     aboard: Int32Array | null,
   ): void {
-    const { improved, ready, limit, direction } = rounds;
+    const { improved, ready, limit, direction, boarding } = rounds;
     const { first: entries, targets, values } = schedule.calls;
     const laneCount = schedule.lanes.length;
     const lanes = (this.lanes = refill(this.lanes, laneCount, NONE));
@@ -45,6 +45,7 @@ export class LaneQueue {
           (aboard !== null && time + aboard[slot] > limit)
         )
           continue;
+        if (!(schedule.access[slot] & boarding)) continue;
         const lane = targets[entry];
         if (first[lane] === NEVER) lanes[size++] = lane;
         first[lane] = Math.min(first[lane], Math.imul(direction, slot));
