@@ -1,6 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Shell } from '@/components/shell/Shell';
@@ -15,13 +14,11 @@ interface Props {
 }
 
 export const App = ({ services }: Props): ReactElement => (
-  <GestureHandlerRootView>
-    <SafeAreaProvider>
-      <DataProvider services={services}>
-        <Shell>
-          <AppNavigator />
-        </Shell>
-      </DataProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
+  <SafeAreaProvider>
+    <DataProvider services={services}>
+      <Shell>
+        <AppNavigator />
+      </Shell>
+    </DataProvider>
+  </SafeAreaProvider>
 );

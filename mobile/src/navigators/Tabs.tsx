@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { FavouritesScreen } from '@/screens/favourites/FavouritesScreen';
+import { FavouritesTab } from '@/screens/favourites/FavouritesTab';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { LanguageScreen } from '@/screens/language/LanguageScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
@@ -71,7 +71,7 @@ export const Tabs = (): ReactElement => {
       })}
     >
       <Tab.Screen name="Plan" component={HomeScreen} />
-      <Tab.Screen name="Favourites" component={FavouritesScreen} />
+      <Tab.Screen name="Favourites" component={FavouritesTab} />
       <Tab.Screen name="Scan" component={ScanScreen} />
       <Tab.Screen name="Notices" component={NoticesScreen} />
       <Tab.Screen name="More" component={MoreScreen} />

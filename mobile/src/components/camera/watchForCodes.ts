@@ -1,12 +1,10 @@
+import { preloaded } from '@/utils/preloaded';
+
 /** Enough to read a sticker at arm's length, and quick on a slow phone. */
 const MAX_SIDE = 640;
 const PAUSE_MS = 80;
-const PRELOAD_AFTER_MS = 3000;
 
-const loadDecoder = () => import('jsqr');
-
-// The first screen never waits for the decoder, yet it is here if the signal goes.
-setTimeout(() => loadDecoder().catch(() => undefined), PRELOAD_AFTER_MS);
+const loadDecoder = preloaded(() => import('jsqr'));
 
 interface Watch {
   signal: AbortSignal;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { FavouriteLineCard } from '@/components/favourites/FavouriteLineCard';
@@ -20,7 +21,7 @@ import {
 
 import { SortableFavourites } from './SortableFavourites';
 
-export const FavouritesScreen = (): ReactElement => {
+const Favourites = (): ReactElement => {
   const { t } = useTranslation(['favourites', 'common']);
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef<ScrollView>();
@@ -81,3 +82,10 @@ export const FavouritesScreen = (): ReactElement => {
     </Page>
   );
 };
+
+/** The only screen with gestures of its own. */
+export const FavouritesScreen = (): ReactElement => (
+  <GestureHandlerRootView>
+    <Favourites />
+  </GestureHandlerRootView>
+);
