@@ -181,24 +181,3 @@ test('My location asks only when tapped, goes when denied, and comes back when a
   await page.evaluate(() => window.dispatchEvent(new Event('focus')));
   await expect(button(page, 'My location')).toBeVisible();
 });
-
-test('Refresh plans from where the rider is now', async ({
-  page,
-  context,
-  openApp,
-}) => {
-  const moved = roundCoordinates(DEMO.villageStop);
-  await page.clock.install();
-  await standAt(context, NEAR_A_STOP);
-  await openApp();
-  await button(page, 'Where to?').click();
-  await searchFromHere(page);
-  await page.getByTestId('journey').first().waitFor();
-
-  await standAt(context, moved);
-  await page.route(/\/(notices|network|privacy)$/, () => undefined);
-  await page.clock.fastForward('05:00');
-  const request = nextSearch(page);
-  await button(page, /^Refresh/).click();
-  expect((await request).from).toMatchObject(moved);
-});

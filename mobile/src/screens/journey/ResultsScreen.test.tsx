@@ -265,3 +265,23 @@ it('does not call a short walk 0 minutes', async () => {
   ]);
   expect(await screen.findByText(/Under 1 min walk/)).toBeOnTheScreen();
 });
+
+it('refreshes from where the rider is now', async () => {
+  const from = {
+    id: 'my-location',
+    label: '',
+    kind: 'coords',
+    lat: 43,
+    lon: -3,
+  };
+  const position = { lat: 43.4, lon: -2.6 };
+  const { services } = await showResults(HOURLY, {
+    query: { from },
+    location: { locate: async () => ({ kind: 'precise', position }) },
+  });
+  await press(/^Refresh/);
+  const origins = services.backend.journeys.mock.calls.map(
+    ([query]) => query.from,
+  );
+  expect(origins).toMatchObject([from, position]);
+});
