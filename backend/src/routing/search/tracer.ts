@@ -120,7 +120,9 @@ export class Tracer {
     const { lanes, linked } = this.corridor.schedule;
     const run = lanes[lane].runs[rank];
     return (linked[lane].at(rank)?.next ?? [])
-      .filter((onward) => lanes[onward.lane].starts[onward.rank] <= this.corridor.end)
+      .filter(
+        (onward) => lanes[onward.lane].starts[onward.rank] <= this.corridor.end,
+      )
       .flatMap((onward) => this.waysFrom(onward.lane, onward.rank, ride))
       .map((next) => ({
         ...next,
