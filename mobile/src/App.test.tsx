@@ -9,6 +9,7 @@ import { renderWholeApp, settle } from '../jest/renderApp';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
+  clearInitialURL: () => undefined,
   addEventListener: () => ({ remove: () => undefined }),
 }));
 

@@ -54,7 +54,7 @@ it('never shows an earlier answer for a new "leave now" search', async () => {
   await pass(600);
   expect(result.current.data).toHaveLength(1);
 
-  await ask(null);
+  await ask({ ...search, to: town('C') });
   await pass(1);
   await ask(search);
   expect(result.current.data).toBeUndefined();
