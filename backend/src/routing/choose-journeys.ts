@@ -84,14 +84,12 @@ export const gainNeeded = (region: Region, itinerary: Itinerary): number =>
 const offerOf = (
   { region, direction }: Search,
   itinerary: Itinerary,
-): Offer => {
-  return {
-    ...inMinutes(direction, leavesAt(itinerary), arrivesAt(itinerary)),
-    transfers: transfersOf(itinerary),
-    longWait: hasLongWait(region.timetable.stops, itinerary),
-    itinerary,
-  };
-};
+): Offer => ({
+  ...inMinutes(direction, leavesAt(itinerary), arrivesAt(itinerary)),
+  transfers: transfersOf(itinerary),
+  longWait: hasLongWait(region.timetable.stops, itinerary),
+  itinerary,
+});
 
 /** Takes as many of the steps between two ends as `offers` needs. */
 const collect = (
