@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { CATEGORIES, isActive, linesWithIncident } from '@badator/contract';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { overlayFrom } from '../../backend/src/realtime/live-state.js';
+import { overlayFrom } from '../../test/support/live-overlay.js';
 import { DepartureBoards } from '../../backend/src/stops/departure-boards.js';
 import { loadRegion } from '../../backend/src/timetable/load-region.js';
 import { startApi } from '../../test/support/api-server.js';

@@ -1,11 +1,11 @@
 import { mapPaced } from '../common/pacer.js';
 import type { Timetable } from '../timetable/timetable.types.js';
-import { decodeFeed, type Feed } from './feed-message.js';
+import type { Feed } from './feed-message.js';
 import type { KnownRun } from './known-run.js';
 import { liveRunAt, unchangedUntil } from './live-run.js';
 import type { LiveOverlay, LiveRun } from './overlay.types.js';
 import { RunMemory } from './run-memory.js';
-import { readTripReport, type TripReport } from './trip-report.js';
+import type { TripReport } from './trip-report.js';
 
 interface View {
   known: KnownRun;
@@ -79,14 +79,3 @@ export class LiveState {
     );
   }
 }
-
-/** The overlay that one GTFS-Realtime message gives at `now`, in epoch seconds. */
-export const overlayFrom = async (
-  timetable: Timetable,
-  bytes: Uint8Array,
-  now: number,
-): Promise<LiveOverlay> => {
-  const state = new LiveState(timetable);
-  await state.apply(await decodeFeed(bytes, now, readTripReport), now);
-  return state.overlayAt(now);
-};

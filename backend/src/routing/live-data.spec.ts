@@ -7,7 +7,7 @@ import {
   tripUpdate,
 } from '../../../test/support/live-builder.js';
 import { plannerFor } from '../../../test/support/planner.js';
-import { overlayFrom } from '../realtime/live-state.js';
+import { overlayFrom } from '../../../test/support/live-overlay.js';
 
 const days = 'tue';
 const network = () =>
