@@ -1,7 +1,7 @@
 import { DAY_MS, type Notice, type Period } from '@badator/contract';
 import { createHash } from 'node:crypto';
 
-import { addTo } from '../timetable/collections.js';
+import { groupBy } from '../timetable/collections.js';
 import { NONE, type Timetable } from '../timetable/timetable.types.js';
 import type { NoticeDraft, Span } from './notice-draft.js';
 
@@ -35,7 +35,7 @@ const hasStarted = (draft: NoticeDraft, now: number): boolean =>
 
 /** Turns drafts into the notices that riders see at a given time. */
 export class NoticeList {
-  private readonly groups = new Map<string, NoticeDraft[]>();
+  private readonly groups: Map<string, NoticeDraft[]>;
   /** Every time at which a notice starts or ends. */
   private readonly edges: number[];
   private latest = { phase: '', notices: [] as Notice[] };
@@ -44,7 +44,7 @@ export class NoticeList {
     drafts: readonly NoticeDraft[],
     private readonly timetable: Timetable,
   ) {
-    for (const draft of drafts) addTo(this.groups, idOf(draft), draft);
+    this.groups = groupBy(drafts, idOf);
     this.edges = drafts.flatMap(({ spans }) =>
       spans.flatMap(({ from, to }) => [from, to]),
     );

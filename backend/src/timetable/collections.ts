@@ -42,3 +42,13 @@ export class Tally<K> {
 
 export const positionsOf = <K>(keys: Iterable<K>): Map<K, number> =>
   new Map(Array.from(keys, (key, position) => [key, position]));
+
+/** `Map.groupBy`, which Node 20 lacks. */
+export const groupBy = <T, K>(
+  items: Iterable<T>,
+  keyOf: (item: T) => K,
+): Map<K, T[]> => {
+  const groups = new Map<K, T[]>();
+  for (const item of items) addTo(groups, keyOf(item), item);
+  return groups;
+};

@@ -1,8 +1,8 @@
 import { metresBetween } from '../../common/geo.js';
+import { groupBy } from '../../timetable/collections.js';
 import type { Region } from '../../timetable/timetable.types.js';
 import { STOP_WALK_METRES, stopsOnFoot, walkSeconds } from '../walking.js';
 import { packAdjacency, type Adjacency } from './adjacency.js';
-import { groupBy } from './group-by.js';
 import { Nodes } from './nodes.js';
 import {
   changeSeconds,

@@ -1,5 +1,4 @@
-import { entryOf } from '../../timetable/collections.js';
-import { groupBy } from './group-by.js';
+import { entryOf, groupBy } from '../../timetable/collections.js';
 import type { Nodes } from './nodes.js';
 import { arrivalOf, departureOf, endOf, type Run } from './runs.js';
 

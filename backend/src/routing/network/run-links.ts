@@ -1,6 +1,6 @@
 import { metresBetween } from '../../common/geo.js';
+import { groupBy } from '../../timetable/collections.js';
 import type { Timetable } from '../../timetable/timetable.types.js';
-import { groupBy } from './group-by.js';
 import { endOf, lastCallOf, stopOf, type Run } from './runs.js';
 import { MUST_GET_OFF, STAY_ON_BOARD } from './transfer-rules.js';
 

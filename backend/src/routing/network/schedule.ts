@@ -1,7 +1,7 @@
 import type { LiveOverlay } from '../../realtime/overlay.types.js';
+import { groupBy } from '../../timetable/collections.js';
 import type { Timetable } from '../../timetable/timetable.types.js';
 import { packAdjacency, type Adjacency } from './adjacency.js';
-import { groupBy } from './group-by.js';
 import { placeLinks, type LaneLinks } from './lane-links.js';
 import { buildLanes, thinLane, type Lane } from './lanes.js';
 import type { Nodes } from './nodes.js';
